@@ -1,0 +1,42 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = process.env.PICTURE_BOARD_APP_ID ?? "org.pictureboard.app";
+const CREAM = "#FFFCF5";
+
+const cameraPermission = "Picture Board uses the camera to take photos for the board.";
+const microphonePermission = "Picture Board uses the microphone to record what each picture says.";
+const photosPermission = "Picture Board puts the photos that you choose on the board.";
+
+const config: ExpoConfig = {
+  name: "Picture Board",
+  slug: "picture-board",
+  scheme: "pictureboard",
+  version: "1.0.0",
+  orientation: "default",
+  icon: "./assets/images/icon.png",
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/images/mark.png", backgroundColor: CREAM },
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/images/icon.png" },
+  plugins: [
+    "expo-router",
+    [
+      "expo-splash-screen",
+      { image: "./assets/images/mark.png", imageWidth: 220, backgroundColor: CREAM },
+    ],
+    ["expo-camera", { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    ["expo-image-picker", { cameraPermission, microphonePermission, photosPermission }],
+    ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
+    "./modules/plugins/withoutMlKit.ts",
+  ],
+  experiments: { typedRoutes: true },
+};
+
+export default config;

@@ -1,0 +1,77 @@
+import * as z from "zod/mini";
+
+import { MAX_FRAMING_ZOOM, PHOTO_LONG_EDGE } from "@/constants/limits";
+
+import { clamp, type Point, type Rect, scaled, type Size } from "./geometry";
+
+/** A square cut. `x` and `y` are its centre, from 0 to 1 across the photo before it is turned. */
+export const framingSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  zoom: z.number(),
+  /** Quarter turns clockwise. */
+  turns: z.int(),
+});
+
+export type Framing = z.infer<typeof framingSchema>;
+
+/** What a square viewfinder shows of a photo of any shape. */
+export const CENTRED: Framing = { x: 0.5, y: 0.5, zoom: 1, turns: 0 };
+
+const cutSide = (photo: Size, zoom: number): number => Math.min(photo.width, photo.height) / zoom;
+
+export function clampZoom(zoom: number): number {
+  return clamp(zoom, 1, MAX_FRAMING_ZOOM);
+}
+
+function keptInside(framing: Framing, photo: Size): Framing {
+  const half = cutSide(photo, framing.zoom) / 2;
+  const x = clamp(framing.x, half / photo.width, 1 - half / photo.width);
+  const y = clamp(framing.y, half / photo.height, 1 - half / photo.height);
+  return { ...framing, x, y };
+}
+
+export function zoomed(framing: Framing, photo: Size, factor: number): Framing {
+  return keptInside({ ...framing, zoom: clampZoom(framing.zoom * factor) }, photo);
+}
+
+/** Drags the photo by `shift`, given on screen in widths of the square. */
+export function panned(framing: Framing, photo: Size, shift: Point): Framing {
+  let { x, y } = shift;
+  for (let turn = 0; turn < framing.turns; turn++) [x, y] = [y, -x];
+  const side = cutSide(photo, framing.zoom);
+  const centre = {
+    x: framing.x - (x * side) / photo.width,
+    y: framing.y - (y * side) / photo.height,
+  };
+  return keptInside({ ...framing, ...centre }, photo);
+}
+
+export function turned(framing: Framing): Framing {
+  return { ...framing, turns: (framing.turns + 1) % 4 };
+}
+
+/** The cut in whole pixels of the unturned photo. */
+export function cutRect(framing: Framing, photo: Size): Rect {
+  const side = Math.max(1, Math.round(cutSide(photo, framing.zoom)));
+  const start = (centre: number, length: number): number =>
+    clamp(Math.round(centre * length - side / 2), 0, length - side);
+  return {
+    x: start(framing.x, photo.width),
+    y: start(framing.y, photo.height),
+    width: side,
+    height: side,
+  };
+}
+
+/** Where the whole unturned photo lies behind a square of `side` points. */
+export function placeBehind(framing: Framing, photo: Size, side: number): Rect {
+  const size = scaled(photo, side / cutSide(photo, framing.zoom));
+  return { x: side / 2 - framing.x * size.width, y: side / 2 - framing.y * size.height, ...size };
+}
+
+/** The long edge to decode at, so that the cut has all the pixels that will be stored. */
+export function decodeEdge(framing: Framing, photo: Size): number {
+  const longEdge = Math.max(photo.width, photo.height);
+  return Math.ceil((PHOTO_LONG_EDGE * longEdge) / cutSide(photo, framing.zoom));
+}

@@ -1,0 +1,37 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export type Rect = Point & Size;
+
+export function clamp(value: number, low: number, high: number): number {
+  return Math.min(Math.max(value, low), high);
+}
+
+export function scaled({ width, height }: Size, factor: number): Size {
+  return { width: width * factor, height: height * factor };
+}
+
+/** Whole pixels with the long edge at most `longEdge`. Never enlarges. */
+export function shrunkTo(size: Size, longEdge: number): Size {
+  const { width, height } = scaled(size, Math.min(1, longEdge / Math.max(size.width, size.height)));
+  return { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
+}
+
+const MOST_HIDDEN = 1 / 5;
+
+/** A photo grows until it fills the area, or a fifth of its width or height is hidden. */
+export function fitPhoto(photo: Size, area: Size): Size {
+  const across = area.width / photo.width;
+  const down = area.height / photo.height;
+  return scaled(
+    photo,
+    Math.min(Math.max(across, down), Math.min(across, down) / (1 - MOST_HIDDEN)),
+  );
+}

@@ -1,0 +1,66 @@
+import { createStore, del, get, promisifyRequest, values } from "idb-keyval";
+
+import { blobAt, blobUri, releaseBlob } from "./blobs.web";
+import type { Files } from "./files.types";
+
+const store = createStore("picture-board", "files");
+
+const within = (folder: string): IDBKeyRange => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+
+function put(path: string, content: string | Blob): Promise<void> {
+  return store("readwrite", (table) => {
+    table.put(content, path);
+    // On a full disk only the abort event comes, and idb-keyval's error would not name the cause.
+    return new Promise((resolve, reject) => {
+      table.transaction.oncomplete = () => resolve();
+      table.transaction.onabort = () => reject(table.transaction.error);
+    });
+  });
+}
+
+export const files: Files = {
+  list: (folder) =>
+    store("readonly", async (table) =>
+      (await promisifyRequest(table.getAllKeys(within(folder)))).map(String),
+    ),
+
+  readFolder: (folder) =>
+    store("readonly", async (table) => {
+      const [paths, texts] = await Promise.all([
+        promisifyRequest(table.getAllKeys(within(folder))),
+        promisifyRequest<string[]>(table.getAll(within(folder))),
+      ]);
+      return new Map(paths.map((path, index) => [String(path), texts[index] ?? null]));
+    }),
+
+  writeText: put,
+
+  async moveIn(uri, path) {
+    if (!(await files.exists(path))) await put(path, await blobAt(uri));
+    releaseBlob(uri);
+  },
+
+  remove: (path) => del(path, store),
+  exists: (path) =>
+    store("readonly", async (table) => (await promisifyRequest(table.count(path))) > 0),
+
+  async open(path) {
+    const blob = await get<Blob>(path, store);
+    if (!blob) throw new Error(`${path} is missing`);
+    return blobUri(blob);
+  },
+
+  close: releaseBlob,
+
+  async digest(uri) {
+    const hash = await crypto.subtle.digest("SHA-256", await (await blobAt(uri)).arrayBuffer());
+    return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, "0")).join("");
+  },
+
+  readStart: async (uri, limit) =>
+    new Uint8Array(await (await blobAt(uri)).slice(0, limit).arrayBuffer()),
+  sizeOf: async (uri) => (await blobAt(uri)).size,
+  discard: releaseBlob,
+  discardLeftovers() {},
+  bytesUsed: async () => new Blob(await values<BlobPart>(store)).size,
+};

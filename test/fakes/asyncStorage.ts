@@ -1,0 +1,10 @@
+import { phone, step } from "./phone";
+
+export default {
+  getItem: async (key) => phone().preferences.get(key) ?? null,
+  async setItem(key, value) {
+    if (phone().diskFull) throw new Error("database or disk is full (code 13 SQLITE_FULL)");
+    step();
+    phone().preferences.set(key, value);
+  },
+};
