@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { palette, radii, typefaces } from "@/constants/theme";
+
+import { Notice } from "./Notice";
+
+interface FieldProps extends TextInputProps {
+  name: string;
+  problem?: string | null;
+}
+
+/** Has no maxLength, which would cut pasted text inside a character. */
+export function Field({ name, problem, style, ...input }: FieldProps): ReactElement {
+  return (
+    <>
+      <TextInput
+        aria-label={name}
+        aria-invalid={Boolean(problem)}
+        placeholderTextColor={palette.muted}
+        enterKeyHint="done"
+        {...input}
+        style={[styles.input, style]}
+      />
+      {problem ? <Notice tone="error" text={problem} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 50,
+    paddingHorizontal: 16,
+    borderRadius: radii.control,
+    backgroundColor: palette.field,
+    fontFamily: typefaces.label,
+    fontSize: 16,
+    color: palette.ink,
+  },
+});

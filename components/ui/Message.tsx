@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { palette } from "@/constants/theme";
+
+import { Glyph, type GlyphName } from "./Glyph";
+import { Words } from "./Words";
+
+interface MessageProps {
+  icon: GlyphName;
+  title: string;
+  text: string;
+  /** Announced, as a fault is. */
+  alert?: boolean;
+  onDark?: boolean;
+  children?: ReactNode;
+}
+
+/** Fills an area that has nothing else to show, and says what to do next. */
+export function Message({
+  icon,
+  title,
+  text,
+  alert,
+  onDark,
+  children,
+}: MessageProps): ReactElement {
+  return (
+    <View style={styles.area}>
+      <Glyph name={icon} size={48} color={palette.coral} />
+      <View accessible role={alert ? "alert" : undefined} style={styles.column}>
+        <Words variant="title" color={onDark ? palette.white : palette.ink} style={styles.centred}>
+          {title}
+        </Words>
+        <Words color={onDark ? palette.stone : palette.muted} style={styles.centred}>
+          {text}
+        </Words>
+      </View>
+      {children && <View style={styles.column}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 14, padding: 12 },
+  column: { width: "100%", maxWidth: 320, gap: 8 },
+  centred: { textAlign: "center" },
+});

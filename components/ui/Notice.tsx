@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { palette, radii } from "@/constants/theme";
+
+import { Glyph } from "./Glyph";
+import { Tappable } from "./Tappable";
+import { useAnnouncement } from "./useAnnouncement";
+import { Words } from "./Words";
+
+interface NoticeProps {
+  text: string;
+  tone?: "notice" | "error";
+  compact?: boolean;
+  action?: { title: string; onPress(): void };
+}
+
+export function Notice({ text, tone = "notice", compact, action }: NoticeProps): ReactElement {
+  useAnnouncement(text);
+  const isError = tone === "error";
+  return (
+    <View style={[styles.notice, isError && styles.error, compact && styles.compact]}>
+      <Glyph
+        name={isError ? "alert-circle" : "information-circle"}
+        size={20}
+        color={isError ? palette.danger : palette.ink}
+      />
+      <View style={styles.content}>
+        <Words
+          role="alert"
+          maxFontSizeMultiplier={compact ? 1.2 : undefined}
+          style={compact ? styles.small : styles.text}
+        >
+          {text}
+        </Words>
+        {action && (
+          <Tappable onPress={action.onPress} style={styles.action}>
+            <Words variant="heading" color={palette.highlight}>
+              {action.title}
+            </Words>
+          </Tappable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    gap: 8,
+    padding: 12,
+    borderRadius: radii.control,
+    backgroundColor: palette.noticeGround,
+  },
+  error: { backgroundColor: palette.dangerGround },
+  compact: { paddingVertical: 5, alignItems: "center" },
+  content: { flex: 1 },
+  text: { fontSize: 14, lineHeight: 20 },
+  small: { fontSize: 12 },
+  action: { alignSelf: "flex-start", marginBottom: -10 },
+});
