@@ -11,7 +11,14 @@ const stamp = z.iso.datetime({ precision: 3 });
 const textUpTo = (limit: number) => z.string().check(z.refine((text) => fitsLength(text, limit)));
 const pixels = z.int().check(z.positive());
 
-const common = { id: z.uuid(), order: z.int(), updatedAt: stamp, deleted: z.boolean() };
+const common = {
+  id: z.uuid(),
+  order: z.int(),
+  updatedAt: stamp,
+  // How many milliseconds of `updatedAt` come from drags since the last edit.
+  drags: z.optional(z.int().check(z.gte(0), z.lte(999_999))),
+  deleted: z.boolean(),
+};
 
 export const itemSchema = z.object({
   kind: z.literal("item"),
@@ -38,6 +45,8 @@ const categorySchema = z.object({
 
 const recordSchema = z.discriminatedUnion("kind", [itemSchema, categorySchema]);
 const versionSchema = z.object({ format: z.int().check(z.positive()) });
+
+export const RECORD_FIELDS = Object.keys({ ...itemSchema.shape, ...categorySchema.shape }).sort();
 
 export type Item = z.infer<typeof itemSchema>;
 export type Category = z.infer<typeof categorySchema>;

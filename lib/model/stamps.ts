@@ -1,16 +1,17 @@
-import type { BoardRecord } from "./records";
+import { type BoardRecord, RECORD_FIELDS } from "./records";
 
 const iso = (time: number): string => new Date(time).toISOString();
 
 /** Stamps an edit so that it follows the version it changed, even if the clock went back. */
 export function edited<T extends BoardRecord>(record: T, changes: Partial<T>, now: number): T {
   const updatedAt = iso(Math.max(now, Date.parse(record.updatedAt) + 1));
-  return { ...record, ...changes, updatedAt };
+  return { ...record, ...changes, updatedAt, drags: undefined };
 }
 
-/** A drag adds only 1 ms, so it does not beat another device's new recording or delete. */
+/** A drag adds 1 ms and counts itself, so that `versionOf` can tell it from an edit. */
 export function dragged<T extends BoardRecord>(record: T, order: number): T {
-  return { ...record, order, updatedAt: iso(Date.parse(record.updatedAt) + 1) };
+  const updatedAt = iso(Date.parse(record.updatedAt) + 1);
+  return { ...record, order, updatedAt, drags: (record.drags ?? 0) + 1 };
 }
 
 export function tombstone(record: BoardRecord, now: number): BoardRecord {
@@ -21,4 +22,40 @@ export function tombstone(record: BoardRecord, now: number): BoardRecord {
 
 export function firstStamps(now: number): { updatedAt: string; deleted: false } {
   return { updatedAt: iso(now), deleted: false };
+}
+
+/** A time as 17 digits, which sort as the times do. */
+export function stampDigits(time: number): string {
+  return iso(time).replace(/\D/g, "");
+}
+
+/** 32-bit FNV-1a. It only has to tell apart two versions of one record with one stamp. */
+function fingerprint(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return (hash >>> 0).toString(16).padStart(8, "0");
+}
+
+const EDITED_FIELDS = RECORD_FIELDS.filter((key) => !["order", "updatedAt", "drags"].includes(key));
+const versions = new WeakMap<BoardRecord, string>();
+
+/**
+ * Text that ranks the versions of a record alike on every device: the greater wins. The last edit
+ * decides, and drags count only between copies of one edit, so no drag beats an edit or a delete.
+ */
+export function versionOf(record: BoardRecord): string {
+  const drags = record.drags ?? 0;
+  const version =
+    versions.get(record) ??
+    [
+      stampDigits(Date.parse(record.updatedAt) - drags),
+      record.deleted ? "deleted" : "live",
+      fingerprint(JSON.stringify(record, EDITED_FIELDS)),
+      String(drags).padStart(6, "0"),
+      fingerprint(String(record.order)),
+    ].join("-");
+  versions.set(record, version);
+  return version;
 }
