@@ -1,6 +1,8 @@
 import type { ExpoConfig } from "expo/config";
 
 const APP_ID = process.env.PICTURE_BOARD_APP_ID ?? "org.pictureboard.app";
+// Free Apple accounts cannot sign an app that has the iCloud entitlements.
+const USES_ICLOUD = process.env.PICTURE_BOARD_ICLOUD !== "off";
 const CREAM = "#FFFCF5";
 
 const cameraPermission = "Picture Board uses the camera to take photos for the board.";
@@ -35,6 +37,8 @@ const config: ExpoConfig = {
     ["expo-image-picker", { cameraPermission, microphonePermission, photosPermission }],
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
     "./modules/plugins/withoutMlKit.ts",
+    "./modules/plugins/withAutoBackup.ts",
+    ...(USES_ICLOUD ? ["./modules/plugins/withICloud.ts"] : []),
   ],
   experiments: { typedRoutes: true },
 };
