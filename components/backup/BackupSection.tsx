@@ -1,0 +1,54 @@
+import dayjs from "dayjs";
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+
+import { Notice } from "@/components/ui/Notice";
+import { Row } from "@/components/ui/Row";
+import { Words } from "@/components/ui/Words";
+import type { SyncState } from "@/lib/backup/state";
+import { agreeToNewAccount } from "@/stores/sync";
+import { useSync } from "@/stores/syncState";
+
+import { BackupBanner } from "./BackupBanner";
+
+// An app cannot learn whether Android has uploaded its copy, so that is never called synced.
+const IS_LOCAL_COPY = Platform.OS === "android";
+
+const STATUS_NAMES: Record<SyncState["status"], string> = {
+  idle: IS_LOCAL_COPY ? "Copy ready" : "Up to date",
+  syncing: IS_LOCAL_COPY ? "Preparing copy" : "Syncing",
+  offline: "Offline",
+  error: "Error",
+  unavailable: "Unavailable",
+};
+
+function timeText(iso: string | null): string {
+  if (iso === null) return "Never";
+  const time = dayjs(iso);
+  return time.format(time.isSame(dayjs(), "day") ? "[Today], HH:mm" : "D MMM YYYY, HH:mm");
+}
+
+export function BackupSection(): ReactElement {
+  const { status, lastSyncAt, lastError, newAccount } = useSync();
+  return (
+    <>
+      <Row label="Status" value={STATUS_NAMES[status]} />
+      <Row label={IS_LOCAL_COPY ? "Copy prepared" : "Last synced"} value={timeText(lastSyncAt)} />
+      {lastError !== null && <Notice tone="error" text={lastError} />}
+      {newAccount === null ? (
+        <BackupBanner compact={false} />
+      ) : (
+        <Notice
+          text="The iCloud account has changed, so backup is paused. If you use this account, these pictures and voices are copied to it, and any that it holds are added here."
+          action={{ title: "Use this iCloud account", onPress: agreeToNewAccount }}
+        />
+      )}
+      {IS_LOCAL_COPY && (
+        <Words variant="caption">
+          A copy of up to 24 MB is prepared for Android’s backup, which must be switched on in the
+          device’s settings. Android uploads it about once a day and restores it on a new device.
+        </Words>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { randomUUID } from "expo-crypto";
+
+import { BackupEngine } from "@/lib/backup/engine";
+import { isOnline, onConnectionChange } from "@/lib/backup/network";
+import { platformStore } from "@/lib/backup/platformStore";
+import { scheduleRuns } from "@/lib/backup/schedule";
+import { freshState, savedStateSchema } from "@/lib/backup/state";
+import { onForeground } from "@/lib/device/appState";
+import { files } from "@/lib/storage/files";
+import { readPreference, writePreference } from "@/lib/storage/preferences";
+
+import { library, useBoard } from "./board";
+import { changeSettings, useSettings } from "./settings";
+import { useSync } from "./syncState";
+
+const KEY = "sync";
+
+let agree = (): void => {};
+
+async function connect(): Promise<void> {
+  const saved = await readPreference(KEY, savedStateSchema);
+  const engine = new BackupEngine(
+    {
+      store: platformStore(),
+      library,
+      files,
+      now: () => Date.now(),
+      isOnline,
+      settings: useSettings.getState,
+      applySettings: changeSettings,
+      save: (state) => writePreference(KEY, state),
+      show: useSync.setState,
+    },
+    saved ?? freshState(randomUUID().slice(0, 8)),
+  );
+  const requestRun = scheduleRuns(() => engine.sync());
+
+  useBoard.subscribe(() => {
+    if (engine.noteRecords()) requestRun();
+  });
+  useSettings.subscribe(() => {
+    engine.noteSettings();
+    requestRun();
+  });
+  onForeground(() => {
+    engine.recheckMedia();
+    requestRun();
+  });
+  onConnectionChange(requestRun);
+  agree = () => {
+    engine.agreeToNewAccount();
+    requestRun();
+  };
+  requestRun();
+}
+
+/** Call once, after the board and the settings have loaded. */
+export function startBackup(): void {
+  void connect();
+}
+
+export function agreeToNewAccount(): void {
+  agree();
+}

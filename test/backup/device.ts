@@ -1,0 +1,125 @@
+import { BackupEngine } from "@/lib/backup/engine";
+import { freshState } from "@/lib/backup/state";
+import { mediaOf } from "@/lib/model/records";
+import { DEFAULT_SETTINGS } from "@/lib/model/settings";
+import { dragged, edited, firstStamps, tombstone } from "@/lib/model/stamps";
+import { Library } from "@/lib/storage/library";
+
+import { anItem, sha256 } from "../records";
+import { memoryStore } from "./memoryStore";
+
+let serial = 0;
+
+/** Documents of their own for each of several devices at once. Any change can be the last. */
+function memoryFiles() {
+  const disk = new Map();
+  const step = () => {
+    if (files.stepsLeft-- <= 0) throw new Error("The app was stopped");
+  };
+  const inFolder = (folder) => [...disk.keys()].filter((path) => path.startsWith(`${folder}/`));
+  const files = {
+    stepsLeft: Infinity,
+    step,
+    read(path) {
+      if (!disk.has(path)) throw new Error(`${path} is missing`);
+      return disk.get(path);
+    },
+    scratch(bytes) {
+      disk.set(`scratch/${++serial}`, bytes);
+      return `scratch/${serial}`;
+    },
+    list: async (folder) => inFolder(folder),
+    readFolder: async (folder) => new Map(inFolder(folder).map((p) => [p, String(disk.get(p))])),
+    writeText: (path, text) => files.moveIn(files.scratch(Buffer.from(text)), path),
+    async moveIn(uri, path) {
+      step();
+      if (!disk.has(path)) disk.set(path, files.read(uri));
+      disk.delete(uri);
+    },
+    async remove(path) {
+      step();
+      disk.delete(path);
+    },
+    exists: async (path) => disk.has(path),
+    digest: async (uri) => sha256(files.read(uri)),
+    discard: (uri) => disk.delete(uri),
+  };
+  return files;
+}
+
+/** The real library and engine, without screens. */
+export async function newDevice(cloud, parts = {}) {
+  const files = parts.files ?? memoryFiles();
+  const store = parts.store ?? memoryStore(cloud, files);
+  const now = () => Date.now() + device.skewMs;
+  const put = (make) =>
+    device.library.change(async (turn) => {
+      const record = await make(async (content, extension) =>
+        turn.addMedia(await files.scratch(Buffer.from(content)), extension),
+      );
+      await turn.put(record);
+      return record;
+    });
+  const record = (id) => device.library.records.get(id);
+
+  const device = {
+    files,
+    store,
+    record,
+    skewMs: 0,
+    settings: DEFAULT_SETTINGS,
+    saved: freshState(`d${String(++serial).padStart(9, "0")}`),
+    async launch() {
+      files.stepsLeft = Infinity;
+      const onChange = () => device.engine.noteRecords();
+      device.library = new Library(files, { heldMedia: () => [], onChange });
+      await device.library.load();
+      await device.library.tidy();
+      const host = {
+        store,
+        files,
+        now,
+        library: device.library,
+        isOnline: async () => !store.offline,
+        settings: () => device.settings,
+        applySettings: (settings) => (device.settings = settings),
+        async save(state) {
+          files.step?.();
+          device.saved = JSON.parse(JSON.stringify(state));
+        },
+        show: (state) => (device.shown = state),
+      };
+      device.engine = new BackupEngine(host, JSON.parse(JSON.stringify(device.saved)));
+    },
+    sync: async () => (await device.engine.sync()).status,
+    add: (label, { photo = `photo ${label}`, voice = `voice ${label}`, ...fields } = {}) =>
+      put(async (media) =>
+        anItem({
+          ...firstStamps(now()),
+          label,
+          photoPath: await media(photo, "jpg"),
+          audioPath: await media(voice, "m4a"),
+          ...fields,
+        }),
+      ),
+    rerecord: (id, voice) =>
+      put(async (media) => edited(record(id), { audioPath: await media(voice, "m4a") }, now())),
+    drag: (id, order) => put(() => dragged(record(id), order)),
+    remove: (id) => put(() => tombstone(record(id), now())),
+    items: () => [...device.library.records.values()].filter((item) => !item.deleted),
+    labels: () =>
+      device
+        .items()
+        .map((item) => item.label)
+        .sort(),
+    async lostMedia() {
+      const present = new Set(await files.list("media"));
+      return device
+        .items()
+        .flatMap(mediaOf)
+        .filter((path) => !present.has(path));
+    },
+  };
+  await device.launch();
+  return device;
+}
