@@ -4,7 +4,7 @@ export const MAX_RECORD_BYTES = 64_000;
 export const MAX_MEDIA_BYTES = 8_000_000;
 const CALL_TIMEOUT_MS = 30_000;
 
-export type Availability =
+type Availability =
   { state: "signed-in"; account: string } | { state: "signed-out" | "unavailable" };
 
 export interface StoredFile {
