@@ -1,0 +1,58 @@
+import { useFonts } from "expo-font";
+import { Stack } from "expo-router";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { Dialogs } from "@/components/Dialogs";
+import { FONT_FILES } from "@/components/ui/fonts";
+import { Message } from "@/components/ui/Message";
+import { Toast } from "@/components/ui/Toast";
+import { palette } from "@/constants/theme";
+import { useAccess } from "@/stores/access";
+import { launch, useLaunch } from "@/stores/launch";
+
+export const unstable_settings = { anchor: "index" };
+
+void preventAutoHideAsync();
+void launch();
+
+export default function AppLayout(): ReactElement | null {
+  // Without its fonts the board still speaks, so a failure only ends the wait.
+  const fontsSettled = useFonts(FONT_FILES).some(Boolean);
+  const state = useLaunch();
+  const editing = useAccess((access) => access.editing);
+  const waiting = !fontsSettled || state.phase === "loading";
+
+  useEffect(() => {
+    if (!waiting) hide();
+  }, [waiting]);
+
+  if (waiting) return null;
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <StatusBar style="dark" />
+      {state.phase === "blocked" ? (
+        <Message alert icon="information-circle" title={state.title} text={state.message} />
+      ) : (
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="index" />
+          <Stack.Protected guard={editing}>
+            <Stack.Screen name="item" />
+            {/* The swipe back would compete with dragging the photo. */}
+            <Stack.Screen name="camera" options={{ gestureEnabled: false }} />
+            <Stack.Screen name="frame" options={{ gestureEnabled: false }} />
+            <Stack.Screen name="category" />
+            <Stack.Screen name="settings" />
+          </Stack.Protected>
+        </Stack>
+      )}
+      <Dialogs />
+      <Toast />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: palette.cream } });

@@ -1,0 +1,1 @@
+export { PhotoCapture as default } from "@/components/capture/PhotoCapture";

@@ -1,0 +1,1 @@
+export { PhotoReframe as default } from "@/components/capture/PhotoReframe";

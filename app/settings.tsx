@@ -1,0 +1,1 @@
+export { SettingsForm as default } from "@/components/settings/SettingsForm";

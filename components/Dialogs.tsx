@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { GateForm } from "@/components/gate/GateForm";
+import { Button } from "@/components/ui/Button";
+import { Dialog } from "@/components/ui/Dialog";
+import { Words } from "@/components/ui/Words";
+import { grow, Wrap } from "@/components/ui/Wrap";
+import { lock, useAccess } from "@/stores/access";
+import { dismissQuestion, useMessages } from "@/stores/messages";
+
+/** One modal serves all: iOS cannot present one while another is closing. */
+export function Dialogs(): ReactElement | null {
+  const gateOpen = useAccess((access) => access.gateOpen);
+  const question = useMessages((messages) => messages.question);
+
+  if (gateOpen) {
+    return (
+      <Dialog title="For caregivers" onDismiss={lock}>
+        <GateForm />
+      </Dialog>
+    );
+  }
+  if (!question) return null;
+  return (
+    <Dialog title={question.title} onDismiss={dismissQuestion}>
+      <Words style={styles.message}>{question.message}</Words>
+      <Wrap>
+        {question.cancel && (
+          <Button title={question.cancel} onPress={dismissQuestion} style={grow} />
+        )}
+        <Button
+          title={question.confirm}
+          tone={question.destructive ? "danger" : "action"}
+          onPress={() => question.answer(true)}
+          style={grow}
+        />
+      </Wrap>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ message: { textAlign: "center", lineHeight: 22 } });

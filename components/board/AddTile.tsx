@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Glyph } from "@/components/ui/Glyph";
+import { Words } from "@/components/ui/Words";
+import { palette, radii } from "@/constants/theme";
+import { type Grid, slotRect } from "@/lib/model/grid";
+
+/** Hidden from screen readers, which have the same button in the bar. */
+export function AddTile({ grid, slot }: { grid: Grid; slot: number }): ReactElement {
+  const { x, y, ...size } = slotRect(grid, slot);
+  return (
+    <View aria-hidden style={[styles.tile, { left: x, top: y }, size]}>
+      <View style={styles.plus}>
+        <Glyph name="add" size={30} />
+      </View>
+      <Words variant="heading" maxFontSizeMultiplier={1.2} style={styles.words}>
+        Add picture
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    position: "absolute",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderColor: palette.outline,
+    borderRadius: radii.card,
+  },
+  plus: { padding: 10, borderRadius: radii.pill, backgroundColor: palette.coral },
+  words: { fontSize: 13, textAlign: "center" },
+});

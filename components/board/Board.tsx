@@ -1,0 +1,104 @@
+import { useIsFocused } from "expo-router";
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { QueueBar } from "@/components/queue/QueueBar";
+import { EDIT_IDLE_MS, MIN_TOUCH_SIZE } from "@/constants/limits";
+import { palette } from "@/constants/theme";
+import { keepScreenAwake } from "@/lib/device/keepAwake";
+import { BAR_HEIGHT, BOARD_GAP, BOARD_MARGIN, SIDE_BAR_WIDTH } from "@/lib/model/grid";
+import { lock, useAccess } from "@/stores/access";
+import { useSettings } from "@/stores/settings";
+import { useOpenItems } from "@/stores/view";
+
+import { CategoryControls } from "./CategoryControls";
+import { CategoryTabs } from "./CategoryTabs";
+import { EditBar } from "./EditBar";
+import { EditNotices } from "./EditNotices";
+import { EmptyBoard } from "./EmptyBoard";
+import { Gear } from "./Gear";
+import { PageControls } from "./PageControls";
+import { TileGrid } from "./TileGrid";
+import { useGrid } from "./useGrid";
+import { useIdleTimeout } from "./useIdleTimeout";
+import { usePaging } from "./usePaging";
+
+export function Board(): ReactElement {
+  const editing = useAccess((access) => access.editing);
+  const gated = useSettings((settings) => settings.gateEnabled);
+  const keepAwake = useSettings((settings) => settings.keepAwake);
+  const focused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const [noticeHeight, setNoticeHeight] = useState(0);
+  const grid = useGrid(editing && noticeHeight > 0 ? noticeHeight + BOARD_GAP : 0);
+  const items = useOpenItems();
+  const paging = usePaging(items.length, grid.perPage);
+  const noteActivity = useIdleTimeout(editing && gated && focused, EDIT_IDLE_MS, lock);
+
+  useEffect(() => (keepAwake && focused ? keepScreenAwake() : undefined), [keepAwake, focused]);
+
+  const { barsAside } = grid;
+  const pageControls = <PageControls paging={paging} narrow={barsAside} />;
+  const padding = {
+    paddingTop: insets.top + BOARD_GAP / 2,
+    paddingBottom: insets.bottom + BOARD_GAP / 2,
+    paddingLeft: insets.left + BOARD_MARGIN,
+    paddingRight: insets.right + BOARD_MARGIN,
+  };
+
+  return (
+    <View
+      role="main"
+      onStartShouldSetResponderCapture={() => (noteActivity(), false)}
+      onFocus={noteActivity}
+      style={[styles.board, padding, barsAside && styles.sideways]}
+    >
+      <View style={styles.main}>
+        <View style={styles.top}>
+          <CategoryTabs />
+          {barsAside && pageControls}
+          {editing ? <CategoryControls /> : <Gear />}
+        </View>
+        <View style={styles.grow}>
+          <View style={grid.area}>
+            {items.length > 0 || editing ? (
+              <TileGrid items={items} grid={grid} paging={paging} />
+            ) : (
+              <EmptyBoard />
+            )}
+          </View>
+          {editing && (
+            <View
+              onLayout={({ nativeEvent }) => focused && setNoticeHeight(nativeEvent.layout.height)}
+              style={styles.notices}
+            >
+              <EditNotices />
+            </View>
+          )}
+        </View>
+        {!barsAside && pageControls}
+      </View>
+      <View style={barsAside ? styles.sideBar : styles.bar}>
+        {editing ? <EditBar upright={barsAside} /> : <QueueBar upright={barsAside} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {
+    flex: 1,
+    gap: BOARD_GAP,
+    overflow: "hidden",
+    backgroundColor: palette.cream,
+    userSelect: "none",
+  },
+  sideways: { flexDirection: "row" },
+  main: { flex: 1, gap: BOARD_GAP },
+  top: { height: MIN_TOUCH_SIZE, flexDirection: "row", gap: BOARD_GAP },
+  grow: { flex: 1 },
+  notices: { position: "absolute", left: 0, right: 0, bottom: 0, gap: BOARD_GAP },
+  bar: { height: BAR_HEIGHT },
+  sideBar: { width: SIDE_BAR_WIDTH },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+
+import { BackupBanner } from "@/components/backup/BackupBanner";
+import { Notice } from "@/components/ui/Notice";
+import type { RecordFault } from "@/lib/model/records";
+import { useBoard } from "@/stores/board";
+
+const FAULT_TEXTS: Record<RecordFault, (count: number) => string> = {
+  damaged: (count) =>
+    `${count === 1 ? "A saved picture or category is" : `${count} saved pictures or categories are`} damaged. Nothing was deleted, and the rest work as usual.`,
+  newer: (count) =>
+    `${count === 1 ? "A picture or category was" : `${count} pictures or categories were`} saved by a newer Picture Board. Update the app to see everything.`,
+};
+
+/** For the caregiver only: the communicator's Board never shows these. */
+export function EditNotices(): ReactElement {
+  const faults = useBoard((board) => board.faults);
+  return (
+    <>
+      {[...new Set(faults)].map((fault) => (
+        <Notice
+          key={fault}
+          compact
+          tone="error"
+          text={FAULT_TEXTS[fault](faults.filter((other) => other === fault).length)}
+        />
+      ))}
+      <BackupBanner />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Message } from "@/components/ui/Message";
+import { useBoard } from "@/stores/board";
+import { useOpenCategory } from "@/stores/view";
+
+import { enterEditMode, openCategoryEditor, openItem } from "./editing";
+
+export function EmptyBoard(): ReactElement {
+  const hasPictures = useBoard((board) => board.items.length > 0);
+  const category = useOpenCategory();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {hasPictures ? (
+        <Message
+          icon="images"
+          title={`No pictures in ${category?.name} yet`}
+          text="A caregiver can add some from the gear."
+        />
+      ) : (
+        // These skip the gate, since there is nothing to protect yet.
+        <Message
+          icon="images"
+          title="No pictures yet"
+          text="Photograph something that matters, and record what it should say."
+        >
+          <Button
+            title="Add first picture"
+            icon="camera"
+            tone="capture"
+            onPress={() => enterEditMode(openItem)}
+          />
+          <Button
+            title="Add category"
+            icon="add"
+            onPress={() => enterEditMode(openCategoryEditor)}
+          />
+        </Message>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

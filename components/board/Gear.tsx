@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+
+import { SteadyButton } from "@/components/touch/SteadyButton";
+import { Glyph } from "@/components/ui/Glyph";
+import { GATE_HOLD_MS } from "@/constants/limits";
+import { palette } from "@/constants/theme";
+import { setGateOpen } from "@/stores/access";
+import { useSettings } from "@/stores/settings";
+
+import { enterEditMode } from "./editing";
+
+export function Gear(): ReactElement {
+  const gated = useSettings((settings) => settings.gateEnabled);
+  const open = (): void => (gated ? setGateOpen(true) : void enterEditMode());
+  return (
+    <SteadyButton
+      name="Edit board"
+      onPress={open}
+      touch={
+        gated ? { deliberate: true, press: undefined, holdMs: GATE_HOLD_MS, hold: open } : undefined
+      }
+    >
+      <Glyph name="settings-outline" size={26} color={palette.muted} />
+    </SteadyButton>
+  );
+}

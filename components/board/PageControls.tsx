@@ -1,0 +1,84 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SteadyButton } from "@/components/touch/SteadyButton";
+import { Glyph } from "@/components/ui/Glyph";
+import { Words } from "@/components/ui/Words";
+import { MIN_TOUCH_SIZE } from "@/constants/limits";
+import { palette, radii } from "@/constants/theme";
+
+import type { Paging } from "./usePaging";
+
+/** More dots than this cannot be counted at a glance, so numbers take over. */
+const MOST_DOTS = 6;
+
+export function PageControls({
+  paging,
+  narrow,
+}: {
+  paging: Paging;
+  narrow: boolean;
+}): ReactElement {
+  const { page, pageCount, turn } = paging;
+  const arrow = (name: string, step: number): ReactElement => (
+    <SteadyButton
+      name={name}
+      disabled={page + step < 0 || page + step >= pageCount}
+      onPress={() => turn(step)}
+      touch={{ place: name }}
+      style={[styles.arrow, narrow && styles.narrowArrow]}
+    >
+      <Glyph name={step < 0 ? "chevron-back" : "chevron-forward"} size={26} />
+    </SteadyButton>
+  );
+
+  return (
+    <View style={styles.row}>
+      {arrow("Previous page", -1)}
+      <View
+        accessible
+        role="img"
+        aria-label={`Page ${page + 1} of ${pageCount}`}
+        style={styles.dots}
+      >
+        {pageCount > MOST_DOTS ? (
+          <Words
+            variant="heading"
+            maxFontSizeMultiplier={1.3}
+          >{`${page + 1} / ${pageCount}`}</Words>
+        ) : (
+          Array.from({ length: pageCount }, (_, index) => (
+            <View key={index} style={[styles.dot, index === page && styles.openDot]} />
+          ))
+        )}
+      </View>
+      {arrow("Next page", 1)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { height: MIN_TOUCH_SIZE, flexDirection: "row", justifyContent: "space-between" },
+  arrow: { width: "28%", borderRadius: radii.control, backgroundColor: palette.stone },
+  narrowArrow: { width: 64 },
+  dots: {
+    minWidth: 96,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 5,
+  },
+  dot: {
+    width: 9,
+    height: 9,
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: palette.outline,
+  },
+  openDot: {
+    width: 11,
+    height: 11,
+    borderColor: palette.highlight,
+    backgroundColor: palette.highlight,
+  },
+});

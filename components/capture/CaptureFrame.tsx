@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Words } from "@/components/ui/Words";
+import { palette, radii } from "@/constants/theme";
+
+/** The least room for the small buttons, and for the shutter's row. */
+const MINOR_BAR = 72;
+const MAIN_BAR = 116;
+/** Spare room beyond this is left cream. */
+const MOST_SPARE = 110;
+
+export const CAPTURE_BUTTON = 52;
+export const MAIN_CAPTURE_BUTTON = 84;
+
+interface CaptureLayout {
+  /** The square's side. */
+  side: number;
+  sideways: boolean;
+  spare: number;
+}
+
+export function useCaptureLayout(): CaptureLayout {
+  const screen = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const width = screen.width - left - right;
+  const height = screen.height - top - bottom;
+  const room = Math.max(width, height) - MINOR_BAR - MAIN_BAR;
+  const side = Math.floor(Math.min(width, height, room));
+  return { side, sideways: width > height, spare: Math.min(room - side, MOST_SPARE) };
+}
+
+interface CaptureFrameProps {
+  /** Two small buttons, for the corners. */
+  corners: ReactNode;
+  /** The large button between its two neighbours. */
+  controls: ReactNode;
+  hint?: string;
+  children: ReactNode;
+}
+
+/** The dark frame on cream that the camera, review and framing share. */
+export function CaptureFrame({
+  corners,
+  controls,
+  hint,
+  children,
+}: CaptureFrameProps): ReactElement {
+  const { side, sideways, spare } = useCaptureLayout();
+  const bar = (depth: number): object =>
+    sideways
+      ? { width: depth + spare / 2, flexDirection: "column" }
+      : { height: depth + spare / 2, flexDirection: "row" };
+  return (
+    <SafeAreaView role="main" style={styles.screen}>
+      <View style={[styles.frame, sideways && styles.sideways]}>
+        <View style={[styles.bar, styles.corners, bar(MINOR_BAR)]}>{corners}</View>
+        <View testID="square" style={[styles.square, { width: side, height: side }]}>
+          {children}
+          {hint && (
+            <View style={styles.hint}>
+              <Words maxFontSizeMultiplier={1.4} style={styles.hintText}>
+                {hint}
+              </Words>
+            </View>
+          )}
+        </View>
+        <View style={[styles.bar, styles.controls, bar(MAIN_BAR)]}>{controls}</View>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: palette.cream,
+    userSelect: "none",
+  },
+  frame: { backgroundColor: palette.ink },
+  sideways: { flexDirection: "row" },
+  // Opaque and on top, since Android's camera surface may reach past a clipping parent.
+  bar: { zIndex: 1, alignItems: "center", backgroundColor: palette.ink },
+  corners: { justifyContent: "space-between", padding: 12 },
+  controls: { justifyContent: "space-evenly" },
+  square: { overflow: "hidden", backgroundColor: palette.charcoal },
+  hint: {
+    position: "absolute",
+    bottom: 12,
+    alignSelf: "center",
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: radii.control,
+    backgroundColor: palette.frosted,
+    pointerEvents: "none",
+  },
+  hintText: { fontSize: 13, textAlign: "center" },
+});

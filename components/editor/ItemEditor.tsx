@@ -1,0 +1,104 @@
+import { Redirect } from "expo-router";
+import { type ReactElement, useEffect, useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Field } from "@/components/ui/Field";
+import { FormScreen } from "@/components/ui/FormScreen";
+import { Notice } from "@/components/ui/Notice";
+import { Section } from "@/components/ui/Section";
+import { type Draft, hasChanges } from "@/lib/model/draft";
+import { labelProblem } from "@/lib/model/text";
+import { deleteRecord } from "@/stores/board";
+import { discardDraft, editDraft, saveDraft } from "@/stores/draft";
+import { cancelPhotoWork, usePhotoWork } from "@/stores/draftPhoto";
+import { useDraft } from "@/stores/draftState";
+import { stopRecording, useRecorder } from "@/stores/draftVoice";
+import { announceFailure, ask } from "@/stores/messages";
+import { useOpenItems } from "@/stores/view";
+
+import { CategoryChoice } from "./CategoryChoice";
+import { PhotoPanel } from "./PhotoPanel";
+import { Position } from "./Position";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { useSubmit } from "./useSubmit";
+import { VoicePanel } from "./VoicePanel";
+
+export function ItemEditor(): ReactElement {
+  const draft = useDraft((state) => state.draft);
+  // The last draft stays on screen while the editor slides away.
+  const [shown, setShown] = useState(draft);
+  if (draft && draft !== shown) setShown(draft);
+  return shown ? <ItemForm draft={shown} changed={hasChanges(draft)} /> : <Redirect href="/" />;
+}
+
+async function abandonDraft(): Promise<void> {
+  cancelPhotoWork();
+  void stopRecording();
+  await discardDraft().catch(announceFailure);
+}
+
+async function save(): Promise<boolean> {
+  if (!(await stopRecording())) return false;
+  await saveDraft();
+  return true;
+}
+
+async function confirmDelete(itemId: string): Promise<boolean> {
+  const confirmed = await ask({
+    title: "Delete this picture?",
+    message: "Its photo and recording cannot be brought back. Later pictures move up one place.",
+    cancel: "Cancel",
+    confirm: "Delete picture",
+    destructive: true,
+  });
+  if (confirmed) await deleteRecord(itemId).then(abandonDraft);
+  return confirmed;
+}
+
+function ItemForm({ draft, changed }: { draft: Draft; changed: boolean }): ReactElement {
+  const { itemId, content, initial } = draft;
+  const photoBusy = usePhotoWork((work) => work.stage !== "idle");
+  const recording = useRecorder((recorder) => recorder.stage !== "idle");
+  const neighbours = useOpenItems();
+  const { problem, submit } = useSubmit(
+    useLeaveGuard(changed || photoBusy || recording, abandonDraft),
+  );
+  const isNew = initial.photo === null;
+  const tooLong = labelProblem(content.label);
+
+  useEffect(() => () => usePhotoWork.setState({ problem: null }), []);
+
+  return (
+    <FormScreen
+      title={isNew ? "New picture" : "Edit picture"}
+      footer={
+        <>
+          {problem && <Notice tone="error" text={problem} />}
+          <Button title="Save" tone="action" disabled={photoBusy} onPress={() => submit(save)} />
+        </>
+      }
+    >
+      <PhotoPanel draft={draft} />
+      <VoicePanel voice={content.voice} hasPhoto={content.photo !== null} />
+      <Section title="Label">
+        <Field
+          name="Label"
+          placeholder="Optional"
+          value={content.label}
+          onChangeText={(label) => editDraft({ label })}
+          problem={tooLong}
+        />
+      </Section>
+      <CategoryChoice chosenIds={content.categoryIds} />
+      {!isNew && <Position id={itemId} among={neighbours} />}
+      {!isNew && (
+        <Button
+          title="Delete"
+          icon="trash-outline"
+          tone="danger"
+          onPress={() => submit(() => confirmDelete(itemId))}
+        />
+      )}
+    </FormScreen>
+  );
+}

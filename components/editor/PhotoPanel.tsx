@@ -1,0 +1,127 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { useGrid } from "@/components/board/useGrid";
+import { TileFace } from "@/components/tile/TileFace";
+import { Button } from "@/components/ui/Button";
+import { Glyph } from "@/components/ui/Glyph";
+import { Notice } from "@/components/ui/Notice";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Words } from "@/components/ui/Words";
+import { grow, Wrap } from "@/components/ui/Wrap";
+import { FORM_WIDTH, palette, radii } from "@/constants/theme";
+import type { Draft } from "@/lib/model/draft";
+import { clamp, scaled } from "@/lib/model/geometry";
+import { tidyText } from "@/lib/model/text";
+import { visitSystemSettings } from "@/stores/access";
+import { cancelPhotoWork, choosePhoto, usePhotoWork } from "@/stores/draftPhoto";
+import { stopRecording } from "@/stores/draftVoice";
+
+const PROGRESS = { picking: "Waiting for your photo…", preparing: "Preparing photo…" };
+
+export function PhotoPanel({ draft }: { draft: Draft }): ReactElement {
+  const { stage, problem } = usePhotoWork();
+  const { tile } = useGrid();
+  const screen = useWindowDimensions();
+  const { photo, label } = draft.content;
+
+  // The real tile, enlarged or reduced as a whole, so that it hides what the Board will hide.
+  const room = {
+    width: Math.min(screen.width, FORM_WIDTH) - 36,
+    height: clamp(screen.height * 0.27, 130, 320),
+  };
+  const scale = Math.min(room.width / tile.width, room.height / tile.height);
+
+  function open(path: "/camera" | "/frame"): void {
+    void stopRecording();
+    router.navigate(path);
+  }
+
+  return (
+    <>
+      <View style={[styles.stage, scaled(tile, scale)]}>
+        {photo ? (
+          <View accessible role="img" aria-label="Photo preview" style={{ transform: [{ scale }] }}>
+            <TileFace photo={photo} label={tidyText(label)} {...tile} />
+          </View>
+        ) : (
+          <View style={styles.blank}>
+            <Glyph name="image-outline" size={40} color={palette.muted} />
+            <Words variant="caption">No photo yet</Words>
+          </View>
+        )}
+        {draft.original && stage === "idle" && (
+          <RoundButton
+            name="Frame photo"
+            icon="crop"
+            ground={palette.frosted}
+            onPress={() => open("/frame")}
+            style={styles.frame}
+          />
+        )}
+        {stage !== "idle" && (
+          <View style={[styles.blank, styles.progress]}>
+            <ActivityIndicator
+              aria-label={PROGRESS[stage]}
+              size="large"
+              color={palette.highlight}
+            />
+          </View>
+        )}
+      </View>
+      {stage === "idle" ? (
+        <Wrap>
+          <Button
+            title="Take photo"
+            icon="camera"
+            tone={photo ? "plain" : "capture"}
+            onPress={() => open("/camera")}
+            style={grow}
+          />
+          <Button
+            title="Choose from library"
+            icon="images"
+            onPress={() => (void stopRecording(), choosePhoto())}
+            style={grow}
+          />
+        </Wrap>
+      ) : (
+        <Wrap style={styles.waiting}>
+          <Words role="alert" style={grow}>
+            {PROGRESS[stage]}
+          </Words>
+          <Button title="Cancel" onPress={cancelPhotoWork} style={styles.cancel} />
+        </Wrap>
+      )}
+      {problem && (
+        <Notice
+          tone="error"
+          text={problem.text}
+          action={
+            problem.needsSettings
+              ? { title: "Open Settings", onPress: visitSystemSettings }
+              : undefined
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
+  blank: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    borderRadius: radii.card,
+    backgroundColor: palette.field,
+  },
+  progress: { backgroundColor: palette.frosted },
+  frame: { position: "absolute", top: 6, right: 6, borderWidth: 1, borderColor: palette.stone },
+  waiting: { alignItems: "center" },
+  cancel: { paddingHorizontal: 24 },
+});

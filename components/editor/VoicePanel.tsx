@@ -1,0 +1,102 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Notice } from "@/components/ui/Notice";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Section } from "@/components/ui/Section";
+import { Words } from "@/components/ui/Words";
+import { palette } from "@/constants/theme";
+import { onForeground } from "@/lib/device/appState";
+import type { Voice } from "@/lib/model/draft";
+import { clockText } from "@/lib/model/text";
+import { hush, prepareVoices, say } from "@/lib/voice/speaker";
+import { visitSystemSettings } from "@/stores/access";
+import { checkMicrophone, deleteRecording, stopRecording, useRecorder } from "@/stores/draftVoice";
+import { announce, announceFailure } from "@/stores/messages";
+
+import { RecordButton } from "./RecordButton";
+
+export function VoicePanel({
+  voice,
+  hasPhoto,
+}: {
+  voice: Voice | null;
+  hasPhoto: boolean;
+}): ReactElement {
+  const { stage, elapsedMs, denied, problem } = useRecorder();
+  const [playing, setPlaying] = useState(false);
+  const kept = stage === "idle" ? voice : null;
+  const path = voice?.path;
+
+  useEffect(() => prepareVoices("editor", path ? [path] : []), [path]);
+
+  useEffect(() => {
+    void checkMicrophone();
+    const stopWatching = onForeground(checkMicrophone);
+    return () => {
+      stopWatching();
+      hush();
+      void stopRecording().then(() => useRecorder.setState({ problem: null }));
+    };
+  }, []);
+
+  function play(recording: Voice): void {
+    setPlaying(true);
+    say(recording, (ending) => {
+      setPlaying(false);
+      if (ending === "failed") announce("This recording is missing or damaged. Record it again.");
+    });
+  }
+
+  const hints = {
+    idle: kept ? "Tap the microphone to re-record" : "Tap or hold to record, up to 30 s",
+    starting: "Starting the microphone…",
+    recording: "Recording. Speak now",
+  };
+  // A clip of 0.4 s must not read 0:00.
+  const shownMs = kept ? Math.max(1000, kept.durationMs + 500) : stage === "idle" ? 0 : elapsedMs;
+
+  return (
+    <Section title="Voice">
+      <View style={styles.row}>
+        <RecordButton again={voice !== null} />
+        <View style={styles.status}>
+          <Words variant="title" role="timer" style={styles.clock}>
+            {clockText(shownMs)}
+          </Words>
+          <Words variant="caption">{hints[stage]}</Words>
+        </View>
+        {kept && (
+          <>
+            <RoundButton
+              name={playing ? "Stop playing" : "Play recording"}
+              icon={playing ? "stop" : "play"}
+              ground={palette.blue}
+              onPress={() => (playing ? hush() : play(kept))}
+            />
+            <RoundButton
+              name="Delete recording"
+              icon="trash-outline"
+              onPress={() => deleteRecording().catch(announceFailure)}
+            />
+          </>
+        )}
+      </View>
+      {denied && (
+        <Notice
+          tone="error"
+          text="Picture Board may not use the microphone, so it cannot record. Allow it in Settings."
+          action={{ title: "Open Settings", onPress: visitSystemSettings }}
+        />
+      )}
+      {problem && <Notice tone="error" text={problem} />}
+      {hasPhoto && !voice && stage === "idle" && <Notice text="This picture will not speak yet" />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 10 },
+  status: { flex: 1, marginLeft: 4 },
+  clock: { fontSize: 22, fontVariant: ["tabular-nums"] },
+});

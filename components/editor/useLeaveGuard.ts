@@ -1,0 +1,25 @@
+import { router, usePreventRemove } from "expo-router";
+
+import { useAccess } from "@/stores/access";
+import { ask } from "@/stores/messages";
+
+/** Asks before changes are left behind. Returns a way to leave unasked, for after Save or Delete. */
+export function useLeaveGuard(changed: boolean, onDiscard: () => unknown): () => void {
+  const editing = useAccess((access) => access.editing);
+  const stopGuarding = usePreventRemove(changed && editing, async ({ repeat }) => {
+    const discard = await ask({
+      title: "Discard your changes?",
+      message: "They have not been saved.",
+      cancel: "Keep editing",
+      confirm: "Discard",
+      destructive: true,
+    });
+    if (!discard) return;
+    await onDiscard();
+    repeat();
+  });
+  return () => {
+    stopGuarding();
+    router.dismissTo("/");
+  };
+}

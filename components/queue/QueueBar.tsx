@@ -1,0 +1,63 @@
+import { lazy, type ReactElement, Suspense, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SteadyButton } from "@/components/touch/SteadyButton";
+import { Glyph } from "@/components/ui/Glyph";
+import { palette, radii } from "@/constants/theme";
+import { useBoard } from "@/stores/board";
+import { setQueue, useQueue } from "@/stores/queue";
+import { prepareQueue, toggleQueuePlayback, useSpeech } from "@/stores/speech";
+
+// Its sortable list is large, and an empty queue has no need of it.
+const QueueStrip = lazy(() => import("./QueueStrip"));
+
+export function QueueBar({ upright }: { upright: boolean }): ReactElement {
+  const entries = useQueue((queue) => queue.entries);
+  const items = useBoard((board) => board.items);
+  const playing = useSpeech((speech) => speech.queuePlaying);
+  const empty = entries.length === 0;
+  useEffect(prepareQueue, [entries, items]);
+
+  return (
+    <View style={[styles.bar, upright && styles.upright]}>
+      <SteadyButton
+        name="Clear queue"
+        disabled={empty}
+        onPress={() => setQueue([])}
+        style={styles.clear}
+      >
+        <Glyph name="trash-outline" />
+      </SteadyButton>
+      <View style={styles.strip}>
+        <Suspense>
+          {!empty && <QueueStrip key={String(upright)} entries={entries} upright={upright} />}
+        </Suspense>
+      </View>
+      <SteadyButton
+        name={playing ? "Stop queue" : "Play queue"}
+        disabled={empty}
+        onPress={toggleQueuePlayback}
+        touch={{ place: "play" }}
+        style={styles.play}
+      >
+        <Glyph name={playing ? "stop" : "play"} size={28} />
+      </SteadyButton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 6,
+    borderRadius: radii.card,
+    backgroundColor: palette.stone,
+  },
+  upright: { flexDirection: "column", paddingHorizontal: 0, paddingVertical: 6 },
+  strip: { flex: 1, alignSelf: "stretch" },
+  clear: { borderRadius: radii.pill, backgroundColor: palette.white },
+  play: { width: 58, height: 58, borderRadius: radii.pill, backgroundColor: palette.coral },
+});

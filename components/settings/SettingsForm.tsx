@@ -1,0 +1,80 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { View } from "react-native";
+
+import { BackupSection } from "@/components/backup/BackupSection";
+import { Button } from "@/components/ui/Button";
+import { FormScreen } from "@/components/ui/FormScreen";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import { Wrap } from "@/components/ui/Wrap";
+import { files } from "@/lib/storage/files";
+import { useBoard } from "@/stores/board";
+import { changeSettings, useSettings } from "@/stores/settings";
+
+import { GridSizeSetting } from "./GridSizeSetting";
+import { Toggle } from "./Toggle";
+
+const QUEUE_MODES = [
+  ["plusButton", "+ button"],
+  ["longPress", "Long press"],
+] as const;
+
+function useStorageUsed(): string {
+  const items = useBoard((board) => board.items);
+  const [text, setText] = useState("…");
+  useEffect(() => {
+    files.bytesUsed().then(
+      (bytes) =>
+        setText(bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`),
+      () => setText("Unknown"),
+    );
+  }, [items]);
+  return text;
+}
+
+export function SettingsForm(): ReactElement {
+  const openMode = useSettings((settings) => settings.queueMode);
+  const storageUsed = useStorageUsed();
+  return (
+    <FormScreen title="Settings">
+      <Section title="Board">
+        <GridSizeSetting />
+        <View>
+          <Toggle label="Show labels" setting="showLabels" />
+          <Toggle label="Keep screen awake" setting="keepAwake" />
+          <Toggle label="Caregiver gate" setting="gateEnabled" />
+        </View>
+        <Row label="Add to queue with">
+          <Wrap
+            role="radiogroup"
+            aria-label="Add to queue with"
+            style={{ flexShrink: 1, justifyContent: "flex-end" }}
+          >
+            {QUEUE_MODES.map(([queueMode, title]) => (
+              <Button
+                key={queueMode}
+                role="radio"
+                title={title}
+                aria-checked={queueMode === openMode}
+                tone={queueMode === openMode ? "action" : "plain"}
+                onPress={() => changeSettings({ queueMode })}
+                style={{ minHeight: 44 }}
+              />
+            ))}
+          </Wrap>
+        </Row>
+      </Section>
+      <Section title="Cues">
+        <View>
+          <Toggle label="Haptic on tap" setting="hapticCue" />
+          <Toggle label="Highlight on play" setting="playHighlight" />
+          <Toggle label="Play when muted" setting="playWhenMuted" />
+        </View>
+      </Section>
+      <Section title="Backup">
+        <BackupSection />
+        <Row label="Storage used" value={storageUsed} />
+      </Section>
+    </FormScreen>
+  );
+}

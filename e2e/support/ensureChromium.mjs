@@ -1,0 +1,6 @@
+import { execSync } from "node:child_process";
+
+import { chromiumOnPath } from "./chromium.js";
+
+if (!chromiumOnPath())
+  execSync("npx playwright install --with-deps chromium", { stdio: "inherit" });

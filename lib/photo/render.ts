@@ -1,0 +1,58 @@
+import {
+  ImageManipulator,
+  type ImageManipulatorContext,
+  type ImageRef,
+  SaveFormat,
+} from "expo-image-manipulator";
+
+import { PHOTO_QUALITY } from "@/constants/limits";
+import { cutRect, decodeEdge } from "@/lib/model/framing";
+import { shrunkTo } from "@/lib/model/geometry";
+import { files, writeScratch } from "@/lib/storage/files";
+
+import { flattenPng } from "./flatten";
+import type { RenderedPhoto, RenderJob } from "./render.types";
+
+const USUAL_SHAPE = { width: 4, height: 3 };
+
+export async function renderPhoto(job: RenderJob): Promise<RenderedPhoto> {
+  const { uri, info, framing, longEdge, signal } = job;
+  const nativeObjects: { release(): void }[] = [];
+  const scratchFiles: string[] = [];
+
+  async function render(context: ImageManipulatorContext): Promise<ImageRef> {
+    nativeObjects.push(context);
+    const image = await context.renderAsync();
+    nativeObjects.push(image);
+    if (signal.aborted) throw new Error("Cancelled");
+    return image;
+  }
+
+  /** Neither phone fills transparency when it saves a JPEG, and Android turns it black. */
+  async function onWhite(image: ImageRef): Promise<ImageRef> {
+    const png = await image.saveAsync({ format: SaveFormat.PNG });
+    scratchFiles.push(png.uri);
+    const flat = flattenPng(await files.readStart(png.uri, Infinity));
+    if (!flat) return image;
+    const flatUri = await writeScratch(flat, "png");
+    scratchFiles.push(flatUri);
+    return render(ImageManipulator.manipulate(flatUri));
+  }
+
+  try {
+    const edge = framing ? decodeEdge(framing, info.size ?? USUAL_SHAPE) : longEdge;
+    let image = await render(ImageManipulator.manipulate(uri, { maxWidth: edge, maxHeight: edge }));
+    if (framing) {
+      const { x, y, ...cut } = cutRect(framing, image);
+      const context = ImageManipulator.manipulate(image)
+        .crop({ originX: x, originY: y, ...cut })
+        .resize(shrunkTo(cut, longEdge));
+      image = await render(framing.turns ? context.rotate(90 * framing.turns) : context);
+    }
+    if (info.mayBeTransparent) image = await onWhite(image);
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+  } finally {
+    for (const object of nativeObjects) object.release();
+    scratchFiles.forEach(files.discard);
+  }
+}

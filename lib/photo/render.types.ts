@@ -1,0 +1,18 @@
+import type { Framing } from "@/lib/model/framing";
+import type { Size } from "@/lib/model/geometry";
+
+import type { PhotoInfo } from "./inspect";
+
+export interface RenderJob {
+  uri: string;
+  info: PhotoInfo;
+  /** Null keeps the whole photo. */
+  framing: Framing | null;
+  longEdge: number;
+  signal: AbortSignal;
+}
+
+/** A temporary JPEG: upright, on white, without metadata. */
+export interface RenderedPhoto extends Size {
+  uri: string;
+}

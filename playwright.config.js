@@ -1,0 +1,28 @@
+const { defineConfig } = require("@playwright/test");
+
+const { launchOptions } = require("./e2e/support/chromium");
+
+const port = Number(process.env.E2E_PORT ?? 8090);
+
+module.exports = defineConfig({
+  testDir: "e2e",
+  outputDir: `test-results/${port}`,
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    actionTimeout: 15_000,
+    permissions: ["camera", "microphone"],
+    launchOptions: launchOptions(),
+  },
+  webServer: {
+    command: `npx serve ${process.env.E2E_DIST ?? "dist"} --single --no-clipboard --listen tcp://localhost:${port}`,
+    env: { NO_UPDATE_CHECK: "1" },
+    port,
+  },
+});

@@ -1,0 +1,103 @@
+import { randomUUID } from "expo-crypto";
+
+import {
+  contentOf,
+  type Draft,
+  type DraftContent,
+  draftMedia,
+  hasChanges,
+  itemFromDraft,
+} from "@/lib/model/draft";
+import { orderAfter } from "@/lib/model/order";
+import { Problem } from "@/lib/model/problem";
+import type { Item } from "@/lib/model/records";
+import { labelProblem } from "@/lib/model/text";
+import { files } from "@/lib/storage/files";
+import type { Turn } from "@/lib/storage/library";
+
+import { library, storedItem, useBoard } from "./board";
+import { currentDraft, setDraft } from "./draftState";
+import { revealItem, useView } from "./view";
+
+export const ORIGINALS = "originals";
+
+/** Starts on an item, or on a new one in the open category. */
+export function beginDraft(item?: Item): void {
+  const { categoryId } = useView.getState();
+  const blank = {
+    label: "",
+    photo: null,
+    voice: null,
+    categoryIds: categoryId ? [categoryId] : [],
+  };
+  const content = item ? contentOf(item) : blank;
+  void setDraft({ itemId: item?.id ?? randomUUID(), initial: content, content, original: null });
+}
+
+export function editDraft(changes: Pick<Partial<DraftContent>, "label" | "categoryIds">): void {
+  const draft = currentDraft();
+  if (draft) void setDraft({ ...draft, content: { ...draft.content, ...changes } });
+}
+
+/** Replaces the draft, then removes the files that only the old one needed. */
+export async function replaceDraft(turn: Turn, next: Draft | null): Promise<void> {
+  const previous = currentDraft();
+  // If the old draft is still the stored one, it must find its files.
+  if (!(await setDraft(next))) return;
+  await turn.release(draftMedia(previous));
+  const original = previous?.original?.path;
+  if (original && original !== next?.original?.path) await files.remove(original);
+}
+
+/** Adds a temporary file to the draft that asked for it, if that draft is still open. */
+export async function addToDraft(
+  turn: Turn,
+  itemId: string,
+  file: { uri: string; extension: string },
+  withFile: (draft: Draft, path: string) => Draft,
+): Promise<void> {
+  try {
+    const path = await turn.addMedia(file.uri, file.extension);
+    const draft = currentDraft();
+    if (draft?.itemId === itemId) await replaceDraft(turn, withFile(draft, path));
+    else await turn.release([path]);
+  } catch (error) {
+    files.discard(file.uri);
+    throw error;
+  }
+}
+
+export function discardDraft(): Promise<void> {
+  const itemId = currentDraft()?.itemId;
+  return library.change(async (turn) => {
+    if (currentDraft()?.itemId === itemId) await replaceDraft(turn, null);
+  });
+}
+
+/** Throws, and keeps the draft, if it cannot be saved. */
+export function saveDraft(): Promise<void> {
+  return library
+    .change(async (turn) => {
+      const draft = currentDraft();
+      if (!draft) return null;
+      const tooLong = labelProblem(draft.content.label);
+      if (tooLong) throw new Problem(tooLong);
+      const saved = storedItem(draft.itemId);
+      const item = itemFromDraft(draft, saved, orderAfter(useBoard.getState().items), Date.now());
+      if (!item) throw new Problem("Take or choose a photo first.");
+      // Saving nothing new must not beat a real edit on another device.
+      if (hasChanges(draft)) await turn.put(item);
+      await replaceDraft(turn, null).catch(() => {});
+      return item;
+    })
+    .then((item) => void (item && revealItem(item)));
+}
+
+/** Removes originals that a stopped app left behind. */
+export function tidyOriginals(): Promise<void> {
+  return library.change(async () => {
+    for (const path of await files.list(ORIGINALS)) {
+      if (path !== currentDraft()?.original?.path) await files.remove(path);
+    }
+  });
+}

@@ -1,0 +1,92 @@
+import { create } from "zustand";
+
+import { onBackground } from "@/lib/device/appState";
+import { explain, isDiskFull, Problem } from "@/lib/model/problem";
+import {
+  microphonePermission,
+  RECORDING_EXTENSION,
+  requestMicrophone,
+} from "@/lib/voice/microphone";
+import { recordTake } from "@/lib/voice/record";
+
+import { beginErrand } from "./access";
+import { library } from "./board";
+import { addToDraft, replaceDraft } from "./draft";
+import { currentDraft } from "./draftState";
+import { stopSpeaking } from "./speech";
+
+interface RecorderState {
+  stage: "idle" | "starting" | "recording";
+  elapsedMs: number;
+  denied: boolean;
+  problem: string | null;
+}
+
+export const useRecorder = create<RecorderState>(() => ({
+  stage: "idle",
+  elapsedMs: 0,
+  denied: false,
+  problem: null,
+}));
+
+let take: { stopper: AbortController; done: Promise<boolean> } | null = null;
+
+export async function checkMicrophone(): Promise<void> {
+  useRecorder.setState({ denied: (await microphonePermission()) === "denied" });
+}
+
+export function startRecording(): void {
+  const itemId = currentDraft()?.itemId;
+  if (take || !itemId) return;
+  stopSpeaking();
+  useRecorder.setState({ stage: "starting", elapsedMs: 0, problem: null });
+  const stopper = new AbortController();
+  const done = recordInto(itemId, stopper)
+    .then(() => null, explainTake)
+    .then((problem) => {
+      take = null;
+      useRecorder.setState({ stage: "idle", problem });
+      return problem === null;
+    });
+  take = { stopper, done };
+}
+
+/** Resolves once the take is in the draft, or to false if it was refused. */
+export async function stopRecording(): Promise<boolean> {
+  take?.stopper.abort();
+  return take?.done ?? true;
+}
+
+export function deleteRecording(): Promise<void> {
+  stopSpeaking();
+  return library.change(async (turn) => {
+    const draft = currentDraft();
+    if (draft) await replaceDraft(turn, { ...draft, content: { ...draft.content, voice: null } });
+  });
+}
+
+async function recordInto(itemId: string, stopper: AbortController): Promise<void> {
+  // Android's permission prompt counts as leaving the app.
+  if (!(await requestMicrophone().finally(beginErrand()))) {
+    return useRecorder.setState({ denied: true });
+  }
+  // Left alone, the system would pause the take and resume it on return.
+  const stopWatching = onBackground(() => stopper.abort());
+  const { uri, durationMs } = await recordTake(stopper.signal, (elapsedMs) =>
+    useRecorder.setState({ stage: "recording", elapsedMs }),
+  ).finally(stopWatching);
+  await library.change((turn) =>
+    addToDraft(turn, itemId, { uri, extension: RECORDING_EXTENSION }, (draft, path) => ({
+      ...draft,
+      content: { ...draft.content, voice: { path, durationMs } },
+    })),
+  );
+}
+
+async function explainTake(error: unknown): Promise<string | null> {
+  if (error instanceof Problem || isDiskFull(error)) return explain(error);
+  await checkMicrophone().catch(() => {});
+  return useRecorder.getState().denied
+    ? null
+    : "The microphone did not start. Check that there is one and that no call is using it, then try again.";
+}

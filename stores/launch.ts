@@ -1,0 +1,67 @@
+import { create } from "zustand";
+
+import { onBackground } from "@/lib/device/appState";
+import { explain } from "@/lib/model/problem";
+import { orphanedPick } from "@/lib/photo/pick";
+import { claimStorage } from "@/lib/storage/claim";
+import { files } from "@/lib/storage/files";
+import { setPlayWhenMuted } from "@/lib/voice/audioMode";
+
+import { lockUnlessOnErrand } from "./access";
+import { library, loadBoard } from "./board";
+import { tidyOriginals } from "./draft";
+import { currentDraft, loadDraft } from "./draftState";
+import { takeInPhoto } from "./draftPhoto";
+import { loadQueue } from "./queue";
+import { loadSettings, useSettings } from "./settings";
+import { stopSpeaking } from "./speech";
+import { startBackup } from "./sync";
+
+type LaunchState =
+  { phase: "loading" | "ready" } | { phase: "blocked"; title: string; message: string };
+
+export const useLaunch = create<LaunchState>(() => ({ phase: "loading" }));
+
+function block(title: string, message: string): void {
+  useLaunch.setState({ phase: "blocked", title, message });
+}
+
+export async function launch(): Promise<void> {
+  try {
+    await claimStorage(() =>
+      block(
+        "Picture Board is already open",
+        "Use it in the other tab, or close that tab to go on here.",
+      ),
+    );
+    await Promise.all([loadBoard().then(loadQueue), loadSettings(), loadDraft()]);
+  } catch (error) {
+    return block("The board could not be opened", explain(error));
+  }
+  followDevice();
+  useLaunch.setState({ phase: "ready" });
+  // Whatever cannot be tidied now is tried again at the next launch.
+  await tidy().catch(() => {});
+  startBackup();
+}
+
+function followDevice(): void {
+  const applyMuteSetting = (): void =>
+    void setPlayWhenMuted(useSettings.getState().playWhenMuted).catch(() => {});
+  applyMuteSetting();
+  useSettings.subscribe(
+    (now, before) => now.playWhenMuted !== before.playWhenMuted && applyMuteSetting(),
+  );
+  onBackground(() => {
+    stopSpeaking();
+    lockUnlessOnErrand();
+  });
+}
+
+async function tidy(): Promise<void> {
+  const pick = currentDraft() && (await orphanedPick());
+  if (pick) void takeInPhoto(pick, null);
+  else files.discardLeftovers();
+  await library.tidy();
+  await tidyOriginals();
+}

@@ -1,0 +1,102 @@
+import { create } from "zustand";
+
+import { QUEUE_GAP_MS } from "@/constants/limits";
+import { tapFeedback } from "@/lib/device/haptics";
+import { type Voice, voiceOf } from "@/lib/model/draft";
+import type { Item } from "@/lib/model/records";
+import { hush, prepareVoices, say } from "@/lib/voice/speaker";
+
+import { storedItem } from "./board";
+import { useQueue } from "./queue";
+import { useSettings } from "./settings";
+
+interface SpeechState {
+  /** The id of the tile that is speaking. */
+  tile: string | null;
+  /** The key of the queue entry that is speaking. */
+  entry: string | null;
+  queuePlaying: boolean;
+  /** A new object each time a tile has nothing to say. */
+  silent: { id: string } | null;
+}
+
+export const useSpeech = create<SpeechState>(() => ({
+  tile: null,
+  entry: null,
+  queuePlaying: false,
+  silent: null,
+}));
+
+let gap: ReturnType<typeof setTimeout> | undefined;
+const spokenKeys = new Set<string>();
+
+export function stopSpeaking(): void {
+  clearTimeout(gap);
+  hush();
+  spokenKeys.clear();
+  if (useSpeech.getState().queuePlaying) useSpeech.setState({ queuePlaying: false });
+}
+
+/** Nothing is read or awaited before the sound starts. */
+export function speakTile(item: Item): void {
+  if (useSpeech.getState().tile !== item.id) {
+    stopSpeaking();
+    const voice = voiceOf(item);
+    const silent = { id: item.id };
+    if (voice) {
+      say(voice, (ending) =>
+        useSpeech.setState({ tile: null, ...(ending === "failed" && { silent }) }),
+      );
+    }
+    useSpeech.setState(voice ? { tile: item.id } : { silent });
+  }
+  if (useSettings.getState().hapticCue) tapFeedback();
+}
+
+/** Read afresh at each step, so that the sentence follows changes to the queue. */
+function unspoken(): { key: string; voice: Voice }[] {
+  return useQueue.getState().entries.flatMap(({ key, itemId }) => {
+    const item = storedItem(itemId);
+    const voice = item && voiceOf(item);
+    return voice && !spokenKeys.has(key) ? [{ key, voice }] : [];
+  });
+}
+
+/** Loads the queue's next two recordings. */
+export function prepareQueue(): void {
+  prepareVoices(
+    "queue",
+    unspoken()
+      .slice(0, 2)
+      .map(({ voice }) => voice.path),
+  );
+}
+
+function speakNextEntry(): void {
+  const [next] = unspoken();
+  if (!next) return stopQueue();
+  say(next.voice, (ending) => {
+    useSpeech.setState({ entry: null });
+    if (ending === "stopped") return;
+    if (unspoken().length > 0) gap = setTimeout(speakNextEntry, QUEUE_GAP_MS);
+    else stopQueue();
+  });
+  useSpeech.setState({ entry: next.key, queuePlaying: true });
+  spokenKeys.add(next.key);
+  prepareQueue();
+}
+
+function stopQueue(): void {
+  stopSpeaking();
+  prepareQueue();
+}
+
+export function toggleQueuePlayback(): void {
+  if (useSpeech.getState().queuePlaying) return stopQueue();
+  stopSpeaking();
+  speakNextEntry();
+}
+
+useQueue.subscribe(({ entries }) => {
+  if (entries.length === 0 && useSpeech.getState().queuePlaying) stopQueue();
+});
