@@ -24,7 +24,7 @@ function bandFor(
   tile: Size,
   fontScale: number,
 ): { fontSize: number; lines: number; height: number } {
-  const base = clamp(Math.min(tile.width, tile.height) / 9, 13, 24);
+  const base = clamp(Math.min(tile.width, tile.height) / 11, 13, 24);
   const fontSize = Math.min(base * fontScale, tile.height / 4.5);
   const heightOf = (lines: number): number => Math.round(fontSize * (lines * LINE_HEIGHT + 0.6));
   const overflows = label.length * fontSize * LETTER_WIDTH > tile.width;
