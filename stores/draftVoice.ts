@@ -32,7 +32,9 @@ export const useRecorder = create<RecorderState>(() => ({
 let take: { stopper: AbortController; done: Promise<boolean> } | null = null;
 
 export async function checkMicrophone(): Promise<void> {
-  useRecorder.setState({ denied: (await microphonePermission()) === "denied" });
+  const permission = await microphonePermission();
+  // Android would ask again after a first refusal, whose explanation must stay on screen.
+  if (permission !== "askable") useRecorder.setState({ denied: permission === "denied" });
 }
 
 export function startRecording(): void {

@@ -74,29 +74,24 @@ export function prepareQueue(): void {
 
 function speakNextEntry(): void {
   const [next] = unspoken();
-  if (!next) return stopQueue();
+  if (!next) return stopSpeaking();
   say(next.voice, (ending) => {
     useSpeech.setState({ entry: null });
     if (ending === "stopped") return;
     if (unspoken().length > 0) gap = setTimeout(speakNextEntry, QUEUE_GAP_MS);
-    else stopQueue();
+    else stopSpeaking();
   });
   useSpeech.setState({ entry: next.key, queuePlaying: true });
   spokenKeys.add(next.key);
   prepareQueue();
 }
 
-function stopQueue(): void {
-  stopSpeaking();
-  prepareQueue();
-}
-
 export function toggleQueuePlayback(): void {
-  if (useSpeech.getState().queuePlaying) return stopQueue();
+  if (useSpeech.getState().queuePlaying) return stopSpeaking();
   stopSpeaking();
   speakNextEntry();
 }
 
 useQueue.subscribe(({ entries }) => {
-  if (entries.length === 0 && useSpeech.getState().queuePlaying) stopQueue();
+  if (entries.length === 0 && useSpeech.getState().queuePlaying) stopSpeaking();
 });

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Words } from "@/components/ui/Words";
+import { MIN_TOUCH_SIZE } from "@/constants/limits";
 import { palette, radii } from "@/constants/theme";
 
 /** The least room for the small buttons, and for the shutter's row. */
@@ -37,6 +38,8 @@ interface CaptureFrameProps {
   /** The large button between its two neighbours. */
   controls: ReactNode;
   hint?: string;
+  /** Keeps the hint clear of a button at the foot of the square. */
+  hintRaised?: boolean;
   children: ReactNode;
 }
 
@@ -45,6 +48,7 @@ export function CaptureFrame({
   corners,
   controls,
   hint,
+  hintRaised,
   children,
 }: CaptureFrameProps): ReactElement {
   const { side, sideways, spare } = useCaptureLayout();
@@ -59,8 +63,8 @@ export function CaptureFrame({
         <View testID="square" style={[styles.square, { width: side, height: side }]}>
           {children}
           {hint && (
-            <View style={styles.hint}>
-              <Words maxFontSizeMultiplier={1.4} style={styles.hintText}>
+            <View style={[styles.hint, hintRaised && styles.raised]}>
+              <Words maxFontSizeMultiplier={1.4} style={styles.advice}>
                 {hint}
               </Words>
             </View>
@@ -97,5 +101,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.frosted,
     pointerEvents: "none",
   },
-  hintText: { fontSize: 13, textAlign: "center" },
+  raised: { bottom: MIN_TOUCH_SIZE + 14 },
+  advice: { fontSize: 13, textAlign: "center" },
 });

@@ -64,6 +64,7 @@ export function Framer({
   return (
     <CaptureFrame
       hint={touched ? undefined : "Pinch and drag to frame it."}
+      hintRaised={framing.zoom > 1 || framing.turns > 0 || shape.height > shape.width}
       corners={
         <>
           <RoundButton name={leaveName} icon="close" onPress={onLeave} />
@@ -102,7 +103,7 @@ export function Framer({
           <View style={[styles.turntable, { transform: [{ rotate: `${framing.turns * 90}deg` }] }]}>
             <Image
               source={{ uri }}
-              alt="Photo to frame"
+              accessibilityLabel="Photo to frame"
               contentFit="cover"
               cachePolicy="none"
               loading="eager"

@@ -36,7 +36,7 @@ export function VoicePanel({
     return () => {
       stopWatching();
       hush();
-      void stopRecording().then(() => useRecorder.setState({ problem: null }));
+      void stopRecording().then(() => useRecorder.setState({ problem: null, denied: false }));
     };
   }, []);
 

@@ -16,7 +16,7 @@ export function QueueBar({ upright }: { upright: boolean }): ReactElement {
   const items = useBoard((board) => board.items);
   const playing = useSpeech((speech) => speech.queuePlaying);
   const empty = entries.length === 0;
-  useEffect(prepareQueue, [entries, items]);
+  useEffect(prepareQueue, [entries, items, playing]);
 
   return (
     <View style={[styles.bar, upright && styles.upright]}>

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { BackupSection } from "@/components/backup/BackupSection";
 import { Button } from "@/components/ui/Button";
@@ -7,6 +7,7 @@ import { FormScreen } from "@/components/ui/FormScreen";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Wrap } from "@/components/ui/Wrap";
+import { MIN_TOUCH_SIZE } from "@/constants/limits";
 import { files } from "@/lib/storage/files";
 import { useBoard } from "@/stores/board";
 import { changeSettings, useSettings } from "@/stores/settings";
@@ -45,11 +46,7 @@ export function SettingsForm(): ReactElement {
           <Toggle label="Caregiver gate" setting="gateEnabled" />
         </View>
         <Row label="Add to queue with">
-          <Wrap
-            role="radiogroup"
-            aria-label="Add to queue with"
-            style={{ flexShrink: 1, justifyContent: "flex-end" }}
-          >
+          <Wrap role="radiogroup" aria-label="Add to queue with" style={styles.modes}>
             {QUEUE_MODES.map(([queueMode, title]) => (
               <Button
                 key={queueMode}
@@ -58,7 +55,7 @@ export function SettingsForm(): ReactElement {
                 aria-checked={queueMode === openMode}
                 tone={queueMode === openMode ? "action" : "plain"}
                 onPress={() => changeSettings({ queueMode })}
-                style={{ minHeight: 44 }}
+                style={styles.mode}
               />
             ))}
           </Wrap>
@@ -78,3 +75,8 @@ export function SettingsForm(): ReactElement {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  modes: { flexShrink: 1, justifyContent: "flex-end" },
+  mode: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -28,7 +28,7 @@ export function StoredPhotoView({ photo, area }: StoredPhotoViewProps): ReactEle
       {uri && (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           contentFit="cover"
           // The file is on the device already; a second copy on disk would outlive its deletion.
           cachePolicy="memory"

@@ -1,4 +1,5 @@
 import {
+  cloneElement,
   type ReactElement,
   useCallback,
   useEffect,
@@ -11,12 +12,14 @@ import {
   GestureDetector,
   GestureStateManager,
   type GestureTouchEvent,
+  PointerType,
   useManualGesture,
 } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { Point } from "@/lib/model/geometry";
 
+import { WITHOUT_CLICK } from "./activation";
 import { forgetTouches, type TouchTarget, track } from "./tracker";
 
 type Phase = "down" | "move" | "up" | "cancel";
@@ -63,8 +66,11 @@ export function TouchSurface({
   );
 
   const config = useMemo(() => {
+    const keyboard = PointerType.KEY;
     const forward = (type: Phase) => (event: GestureTouchEvent) => {
       "worklet";
+      // In a browser, Enter and Space arrive as pointers too; the click that follows handles them.
+      if (type === "down" && event.pointerType === keyboard) return;
       // Timed on the UI thread, which busy JavaScript does not delay.
       scheduleOnRN(report, type, event.changedTouches, Date.now());
       if (type === "up" && event.numberOfTouches === 0) GestureStateManager.fail(event.handlerTag);
@@ -82,7 +88,7 @@ export function TouchSurface({
       gesture={useManualGesture(config)}
       touchAction={scrollable ? "manipulation" : "none"}
     >
-      {children}
+      {cloneElement(children, WITHOUT_CLICK)}
     </GestureDetector>
   );
 }

@@ -7,7 +7,7 @@ import { Glyph, type GlyphName } from "./Glyph";
 import { Tappable, type TappableProps } from "./Tappable";
 import { Words } from "./Words";
 
-export const TONES = {
+const TONES = {
   plain: { ground: palette.stone, text: palette.ink },
   action: { ground: palette.blue, text: palette.ink },
   capture: { ground: palette.coral, text: palette.ink },

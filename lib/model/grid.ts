@@ -12,7 +12,7 @@ export const SIDE_BAR_WIDTH = 84;
 const TALL_ENOUGH = 560;
 const ROOMY_GAP = 10;
 
-export interface GridShape {
+interface GridShape {
   columns: number;
   rows: number;
 }
@@ -25,7 +25,7 @@ export interface Grid extends GridShape {
   barsAside: boolean;
 }
 
-export function gridShape(gridSize: number, landscape: boolean): GridShape {
+function gridShape(gridSize: number, landscape: boolean): GridShape {
   const across = gridSize <= 3 ? 1 : gridSize === 9 ? 3 : 2;
   const along = Math.ceil(gridSize / across);
   return landscape ? { columns: along, rows: across } : { columns: across, rows: along };

@@ -5,7 +5,7 @@ import { MAX_CATEGORY_NAME_LENGTH, MAX_LABEL_LENGTH, MAX_RECORDING_MS } from "@/
 
 import { fitsLength } from "./text";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const stamp = z.iso.datetime({ precision: 3 });
 const textUpTo = (limit: number) => z.string().check(z.refine((text) => fitsLength(text, limit)));

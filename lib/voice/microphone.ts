@@ -17,6 +17,8 @@ export async function microphonePermission(): Promise<Permission> {
 }
 
 export async function requestMicrophone(): Promise<boolean> {
+  // On Android even a needless request can pause the app, which would end a hold.
+  if ((await microphonePermission()) === "granted") return true;
   return (await requestRecordingPermissionsAsync()).granted;
 }
 
