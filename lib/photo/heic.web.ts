@@ -23,5 +23,6 @@ export async function decodeHeic(blob: Blob, signal: AbortSignal): Promise<Image
     worker.postMessage(bytes);
   }).finally(() => worker.terminate());
   const colorSpace = DISPLAY_P3.some((name) => metadataHas(bytes, name)) ? "display-p3" : "srgb";
-  return createImageBitmap(new ImageData(data, width, undefined, { colorSpace }));
+  const height = data.length / (4 * width);
+  return createImageBitmap(new ImageData(data, width, height, { colorSpace }));
 }
