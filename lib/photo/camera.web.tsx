@@ -33,6 +33,8 @@ export function CameraFeed({
   const fail = useEffectEvent(onFault);
 
   useEffect(() => {
+    // A page that is not served securely is offered no camera.
+    if (!navigator.mediaDevices) return fail("absent");
     let open = true;
     const facingMode = facing === "front" ? "user" : "environment";
     const opening = navigator.mediaDevices.getUserMedia({
