@@ -59,6 +59,7 @@ export function Viewfinder({ lens, setLens, onCaptured }: ViewfinderProps): Reac
             name="Flash"
             accessibilityHint={flash ? "On" : "Off"}
             aria-pressed={flash}
+            disabled={isTrouble(stage)}
             icon={flash ? "flash" : "flash-off-outline"}
             ground={flash ? palette.blue : palette.stone}
             onPress={() => setLens({ ...lens, flash: !flash })}

@@ -20,15 +20,20 @@ import { stopRecording } from "@/stores/draftVoice";
 
 const PROGRESS = { picking: "Waiting for your photo…", preparing: "Preparing photo…" };
 
+/** On a shorter screen the buttons go beside the preview, so that Record stays in sight. */
+const STACKED_HEIGHT = 480;
+
 export function PhotoPanel({ draft }: { draft: Draft }): ReactElement {
   const { stage, problem } = usePhotoWork();
   const { tile } = useGrid();
   const screen = useWindowDimensions();
   const { photo, label } = draft.content;
 
+  const beside = screen.height < STACKED_HEIGHT && screen.width > screen.height;
+
   // The real tile, enlarged or reduced as a whole, so that it hides what the Board will hide.
   const room = {
-    width: Math.min(screen.width, FORM_WIDTH) - 36,
+    width: (Math.min(screen.width, FORM_WIDTH) - 36) / (beside ? 2 : 1),
     height: clamp(screen.height * 0.27, 130, 320),
   };
   const scale = Math.min(room.width / tile.width, room.height / tile.height);
@@ -40,60 +45,69 @@ export function PhotoPanel({ draft }: { draft: Draft }): ReactElement {
 
   return (
     <>
-      <View style={[styles.stage, scaled(tile, scale)]}>
-        {photo ? (
-          <View accessible role="img" aria-label="Photo preview" style={{ transform: [{ scale }] }}>
-            <TileFace photo={photo} label={tidyText(label)} {...tile} />
-          </View>
-        ) : (
-          <View style={styles.blank}>
-            <Glyph name="image-outline" size={40} color={palette.muted} />
-            <Words variant="caption">No photo yet</Words>
-          </View>
-        )}
-        {draft.original && stage === "idle" && (
-          <RoundButton
-            name="Frame photo"
-            icon="crop"
-            ground={palette.frosted}
-            onPress={() => open("/frame")}
-            style={styles.frame}
-          />
-        )}
-        {stage !== "idle" && (
-          <View style={[styles.blank, styles.progress]}>
-            <ActivityIndicator
-              aria-label={PROGRESS[stage]}
-              size="large"
-              color={palette.highlight}
+      <View style={[styles.panel, beside && styles.beside]}>
+        <View style={[styles.stage, scaled(tile, scale)]}>
+          {photo ? (
+            <View
+              accessible
+              role="img"
+              aria-label="Photo preview"
+              style={{ transform: [{ scale }] }}
+            >
+              <TileFace photo={photo} label={tidyText(label)} {...tile} />
+            </View>
+          ) : (
+            <View style={styles.blank}>
+              <Glyph name="image-outline" size={40} color={palette.muted} />
+              <Words variant="caption">No photo yet</Words>
+            </View>
+          )}
+          {draft.original && stage === "idle" && (
+            <RoundButton
+              name="Frame photo"
+              icon="crop"
+              ground={palette.frosted}
+              onPress={() => open("/frame")}
+              style={styles.frame}
             />
-          </View>
-        )}
+          )}
+          {stage !== "idle" && (
+            <View style={[styles.blank, styles.progress]}>
+              <ActivityIndicator
+                aria-label={PROGRESS[stage]}
+                size="large"
+                color={palette.highlight}
+              />
+            </View>
+          )}
+        </View>
+        <View style={beside && styles.actions}>
+          {stage === "idle" ? (
+            <Wrap>
+              <Button
+                title="Take photo"
+                icon="camera"
+                tone={photo ? "plain" : "capture"}
+                onPress={() => open("/camera")}
+                style={grow}
+              />
+              <Button
+                title="Choose from library"
+                icon="images"
+                onPress={() => (void stopRecording(), choosePhoto())}
+                style={grow}
+              />
+            </Wrap>
+          ) : (
+            <Wrap style={styles.waiting}>
+              <Words role="alert" style={grow}>
+                {PROGRESS[stage]}
+              </Words>
+              <Button title="Cancel" onPress={cancelPhotoWork} style={styles.cancel} />
+            </Wrap>
+          )}
+        </View>
       </View>
-      {stage === "idle" ? (
-        <Wrap>
-          <Button
-            title="Take photo"
-            icon="camera"
-            tone={photo ? "plain" : "capture"}
-            onPress={() => open("/camera")}
-            style={grow}
-          />
-          <Button
-            title="Choose from library"
-            icon="images"
-            onPress={() => (void stopRecording(), choosePhoto())}
-            style={grow}
-          />
-        </Wrap>
-      ) : (
-        <Wrap style={styles.waiting}>
-          <Words role="alert" style={grow}>
-            {PROGRESS[stage]}
-          </Words>
-          <Button title="Cancel" onPress={cancelPhotoWork} style={styles.cancel} />
-        </Wrap>
-      )}
       {problem && (
         <Notice
           tone="error"
@@ -110,6 +124,9 @@ export function PhotoPanel({ draft }: { draft: Draft }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  panel: { gap: 12 },
+  beside: { flexDirection: "row", alignItems: "center" },
+  actions: { flex: 1 },
   stage: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
   blank: {
     position: "absolute",
