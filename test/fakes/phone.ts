@@ -11,6 +11,32 @@ export function newPhone() {
     /** The URI of every file read from JavaScript. */
     reads: [],
     preferences: new Map(),
+    /** What belongs to the running app, and ends with it. */
+    running: newProcess(),
+    /** Each clip that began to sound: what it says, when, and in which audio mode. */
+    heard: [],
+    audio: { mode: {}, finishEvents: true },
+    microphone: { allowed: true, says: "hello", startMs: 0, fault: null, formats: [] },
+    camera: { allowed: true, fault: null, sees: null },
+    picker: { answer: async () => null, orphan: null },
+    /** The size of every image that was decoded from a file. */
+    decoded: [],
+    haptics: 0,
+    settingsOpened: 0,
+  };
+}
+
+export function newProcess() {
+  return {
+    players: new Set(),
+    playersMade: 0,
+    recorders: new Set(),
+    /** Native images and contexts that have not been released. */
+    images: new Set(),
+    /** Work on real threads, which a fake clock cannot hurry. */
+    work: new Set(),
+    appStateListeners: new Set(),
+    awake: false,
   };
 }
 

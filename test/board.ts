@@ -1,0 +1,69 @@
+// Fills the pretend phone before a launch, and reads what the app shows, says and leaves on it.
+import { encodeRecord } from "@/lib/model/records";
+
+import { screen } from "./app";
+import { placeFile } from "./fakes/fileSystem";
+import { phone } from "./fakes/phone";
+import { lookAt } from "./photos";
+import { anItem, sha256 } from "./records";
+
+export const CLIP_MS = 1000;
+
+const store = (path, text) => placeFile(phone().documents + path, Buffer.from(text));
+
+function storeMedia(text, extension) {
+  const path = `media/${sha256(text)}.${extension}`;
+  store(path, text);
+  return path;
+}
+
+/** Stores a picture for each label, which says that label unless it is one of `silent`. */
+export function storePictures(labels, { silent = [] } = {}) {
+  return labels.map((label, index) => {
+    const clip = JSON.stringify({ says: label, durationMs: CLIP_MS });
+    const item = anItem({
+      label,
+      order: index * 1000,
+      photoPath: storeMedia(label, "jpg"),
+      photoHash: sha256(label),
+      ...(!silent.includes(label) && {
+        audioPath: storeMedia(clip, "m4a"),
+        audioDurationMs: CLIP_MS,
+      }),
+    });
+    store(`records/${item.id}.${index + 1}.json`, encodeRecord(item));
+    return item;
+  });
+}
+
+export const numbered = (count) => Array.from({ length: count }, (_, index) => `word ${index + 1}`);
+
+export function filesUnder(folder) {
+  return [...phone().disk]
+    .filter(([uri, bytes]) => bytes && uri.startsWith(folder))
+    .map(([uri]) => uri);
+}
+
+export const storedFiles = (folder) => filesUnder(`${phone().documents}${folder}/`);
+
+export const storedRecords = () =>
+  storedFiles("records").map((uri) => JSON.parse(Buffer.from(phone().disk.get(uri)).toString()));
+
+export const heard = () => phone().heard.map(({ says }) => says);
+
+export const sounding = () =>
+  [...phone().running.players].filter(({ playing }) => playing).map(({ clip }) => clip.says);
+
+export const inside = (element, testID) => element.queryAll(({ props }) => props.testID === testID);
+
+/** The labels on the open page, outside Edit mode. */
+export const tiles = () =>
+  screen
+    .queryAllByLabelText(/^Add .* to queue$/)
+    .map(({ props }) => props["aria-label"].slice(4, -9));
+
+/** The bytes of the photo that a tile or the editor's preview shows. */
+export const photoIn = (name) =>
+  phone().disk.get(inside(screen.getByLabelText(name), "photo")[0]?.props.uri);
+
+export const lookAtPhotoIn = (name) => lookAt(photoIn(name));

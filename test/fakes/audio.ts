@@ -1,0 +1,26 @@
+// expo-audio's modes and permissions. A clip is a file of JSON: what it says, and for how long.
+import { Platform } from "react-native";
+
+import { AudioPlayer } from "./audioPlayer";
+import { AudioRecorder } from "./audioRecorder";
+import { phone } from "./phone";
+
+export const AudioModule = { AudioRecorder };
+export const AudioQuality = { HIGH: 96 };
+export const IOSOutputFormat = { MPEG4AAC: "aac " };
+
+export const createAudioPlayer = (source) => new AudioPlayer(source);
+
+export async function setAudioModeAsync(mode) {
+  if (Platform.OS === "ios" && mode.allowsRecording && !mode.playsInSilentMode) {
+    throw new Error("Impossible audio mode");
+  }
+  phone().audio.mode = mode;
+}
+
+export async function getRecordingPermissionsAsync() {
+  const { allowed } = phone().microphone;
+  return { granted: allowed, canAskAgain: allowed };
+}
+
+export const requestRecordingPermissionsAsync = getRecordingPermissionsAsync;

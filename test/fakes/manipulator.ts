@@ -1,0 +1,88 @@
+// expo-image-manipulator, on real pixels. Loading applies EXIF orientation and never enlarges,
+// `resize` distorts, and a JPEG is saved with its transparency turned black.
+import { randomUUID } from "node:crypto";
+
+import sharp from "sharp";
+
+import { placeFile } from "./fileSystem";
+import { phone } from "./phone";
+
+export const SaveFormat = { JPEG: "jpeg", PNG: "png" };
+
+function onThread(promise) {
+  const { work } = phone().running;
+  const done = promise.catch(() => {}).then(() => work.delete(done));
+  work.add(done);
+  return promise;
+}
+
+const pixelsOf = (pipeline) => onThread(pipeline.raw().toBuffer({ resolveWithObject: true }));
+
+function pipelineOf({ data, info: { width, height, channels } }) {
+  return sharp(data, { raw: { width, height, channels } });
+}
+
+class NativeObject {
+  constructor() {
+    phone().running.images.add(this);
+  }
+  release() {
+    phone().running.images.delete(this);
+  }
+  assertLive() {
+    if (!phone().running.images.has(this)) throw new Error("The object was released");
+  }
+}
+
+class ImageRef extends NativeObject {
+  constructor(pixels) {
+    super();
+    Object.assign(this, { pixels, width: pixels.info.width, height: pixels.info.height });
+  }
+  async saveAsync({ format, compress = 1 }) {
+    this.assertLive();
+    const image = pipelineOf(this.pixels);
+    if (format === "png") image.png();
+    else image.flatten({ background: "black" }).jpeg({ quality: Math.round(compress * 100) });
+    const bytes = await onThread(image.toBuffer());
+    const uri = placeFile(`${phone().cache}ImageManipulator/${randomUUID()}.${format}`, bytes);
+    return { uri, width: this.width, height: this.height };
+  }
+}
+
+async function decode(uri, { maxWidth, maxHeight } = {}) {
+  const image = sharp(Buffer.from(phone().disk.get(uri))).autoOrient();
+  if (maxWidth) image.resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true });
+  const pixels = await pixelsOf(image);
+  phone().decoded.push({ width: pixels.info.width, height: pixels.info.height });
+  return pixels;
+}
+
+class Context extends NativeObject {
+  steps = [];
+
+  constructor(source, bounds) {
+    super();
+    this.load = () => (source instanceof ImageRef ? source.pixels : decode(source, bounds));
+  }
+  crop({ originX: left, originY: top, width, height }) {
+    this.steps.push((image) => image.extract({ left, top, width, height }));
+    return this;
+  }
+  resize({ width, height }) {
+    this.steps.push((image) => image.resize(width, height, { fit: "fill" }));
+    return this;
+  }
+  rotate(degrees) {
+    this.steps.push((image) => image.rotate(degrees));
+    return this;
+  }
+  async renderAsync() {
+    this.assertLive();
+    let pixels = await this.load();
+    for (const step of this.steps) pixels = await pixelsOf(step(pipelineOf(pixels)));
+    return new ImageRef(pixels);
+  }
+}
+
+export const ImageManipulator = { manipulate: (source, bounds) => new Context(source, bounds) };

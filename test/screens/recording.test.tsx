@@ -1,0 +1,140 @@
+import { Platform } from "react-native";
+
+import { fire, happen, launch, screen, setAppState, wait } from "../app";
+import { filesUnder, heard, storedFiles, storedRecords } from "../board";
+import { phone } from "../fakes/phone";
+import { button, choosePhoto, press, record, startRecording, unlock } from "../hands";
+
+const alert = (name) => screen.getByRole("alert", { name });
+
+function expectBackInPlayback() {
+  expect(phone().running.recorders.size).toBe(0);
+  expect(phone().audio.mode).toMatchObject({ allowsRecording: false, playsInSilentMode: true });
+}
+
+beforeEach(async () => {
+  await launch();
+  await press("Add first picture");
+});
+
+it("records AAC in mono at 44.1 kHz, and plays it back in the playback mode", async () => {
+  await record("hello");
+  const codec =
+    Platform.OS === "ios"
+      ? { outputFormat: "aac " }
+      : { outputFormat: "mpeg4", audioEncoder: "aac" };
+  expect(phone().microphone.formats).toMatchObject([
+    { extension: ".m4a", sampleRate: 44_100, numberOfChannels: 1, ...codec },
+  ]);
+  expectBackInPlayback();
+  await press("Play recording");
+  expect(phone().heard).toMatchObject([{ says: "hello", allowsRecording: false }]);
+});
+
+it("stops by itself at 30 s", async () => {
+  await choosePhoto();
+  await startRecording("a long story");
+  await wait(29_000);
+  expect(screen.getByRole("timer")).toHaveTextContent("0:29");
+  await wait(5000);
+  expect(button("Re-record")).toBeEnabled();
+  expect(screen.getByRole("timer")).toHaveTextContent("0:30");
+  expectBackInPlayback();
+  await press("Save");
+  expect(storedRecords()).toMatchObject([{ audioDurationMs: 30_000 }]);
+});
+
+it("discards a take of 299 ms and keeps one of 300 ms", async () => {
+  await record("too short", 299);
+  expect(alert("Too short, try again")).toBeOnTheScreen();
+  expect(storedFiles("media")).toEqual([]);
+  await record("long enough", 300);
+  await press("Play recording");
+  expect(phone().heard).toMatchObject([{ says: "long enough", durationMs: 300 }]);
+});
+
+it("refuses an empty, missing or unreadable take, and keeps the earlier recording", async () => {
+  await record("first");
+  for (const fault of ["empty", "missing", "garbled"]) {
+    phone().microphone.fault = fault;
+    await record(fault);
+    expect(alert(/could not be kept/)).toBeOnTheScreen();
+    expectBackInPlayback();
+  }
+  await press("Play recording");
+  expect(heard()).toEqual(["first"]);
+  expect(filesUnder(phone().cache)).toEqual([]);
+});
+
+it("explains a microphone that does not start", async () => {
+  phone().microphone.fault = "busy";
+  await press("Record");
+  expect(alert(/microphone did not start/)).toBeOnTheScreen();
+  expectBackInPlayback();
+});
+
+it("ends the take when the editor is left", async () => {
+  await startRecording("never mind");
+  await wait(1000);
+  await press("Back");
+  await press("Discard");
+  expect(button("Done")).toBeOnTheScreen();
+  expectBackInPlayback();
+  expect(storedFiles("media")).toEqual([]);
+});
+
+it("runs the timer only once a slow recorder has started", async () => {
+  phone().microphone.startMs = 3000;
+  await startRecording("slow");
+  await wait(2900);
+  expect(screen.getByRole("timer")).toHaveTextContent("0:00");
+  await wait(1300);
+  expect(screen.getByRole("timer")).toHaveTextContent("0:01");
+});
+
+it("leaves nothing recording when the finger lifts before a slow recorder starts", async () => {
+  phone().microphone.startMs = 3000;
+  await fire(button("Record"), "longPress");
+  await wait(1000);
+  await fire(button("Stop recording"), "pressOut");
+  await wait(2100);
+  expect(alert("Too short, try again")).toBeOnTheScreen();
+  expectBackInPlayback();
+});
+
+it("keeps what was said before a call", async () => {
+  await startRecording("before the call");
+  await wait(2000);
+  await happen(() => phone().running.recorders.forEach((recorder) => recorder.pause()), 5000);
+  expect(screen.getByRole("timer")).toHaveTextContent("0:02");
+  expect(button("Play recording")).toBeEnabled();
+  expectBackInPlayback();
+});
+
+it("ends the take on leaving the app, and offers it once the gate is passed again", async () => {
+  await startRecording("before leaving");
+  await wait(2000);
+  await setAppState("background");
+  expectBackInPlayback();
+  await setAppState("active");
+  expect(screen.queryByLabelText("Label")).toBeNull();
+  await unlock();
+  await press("Continue editing");
+  await press("Play recording");
+  expect(phone().heard).toMatchObject([{ says: "before leaving", durationMs: 2000 }]);
+});
+
+it("disables Record while the microphone is denied, until it is allowed in Settings", async () => {
+  await press("Back");
+  phone().microphone.allowed = false;
+  await press("Add picture");
+  expect(button("Record")).toBeDisabled();
+  expect(alert(/may not use the microphone/)).toBeOnTheScreen();
+
+  await press("Open Settings");
+  expect(phone().settingsOpened).toBe(1);
+  await setAppState("background");
+  phone().microphone.allowed = true;
+  await setAppState("active");
+  expect(button("Record")).toBeEnabled();
+});
