@@ -1,4 +1,5 @@
 import { router, usePreventRemove } from "expo-router";
+import { useState } from "react";
 
 import { useAccess } from "@/stores/access";
 import { ask } from "@/stores/messages";
@@ -6,7 +7,8 @@ import { ask } from "@/stores/messages";
 /** Asks before changes are left behind. Returns a way to leave unasked, for after Save or Delete. */
 export function useLeaveGuard(changed: boolean, onDiscard: () => unknown): () => void {
   const editing = useAccess((access) => access.editing);
-  const stopGuarding = usePreventRemove(changed && editing, async ({ repeat }) => {
+  const [leaving, setLeaving] = useState(false);
+  const stopGuarding = usePreventRemove(changed && editing && !leaving, async ({ repeat }) => {
     const discard = await ask({
       title: "Discard your changes?",
       message: "They have not been saved.",
@@ -16,9 +18,11 @@ export function useLeaveGuard(changed: boolean, onDiscard: () => unknown): () =>
     });
     if (!discard) return;
     await onDiscard();
+    setLeaving(true);
     repeat();
   });
   return () => {
+    setLeaving(true);
     stopGuarding();
     router.dismissTo("/");
   };
