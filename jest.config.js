@@ -29,5 +29,9 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
 });
 
-// The first launch of the app transforms all of its libraries.
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 300_000 };
+module.exports = {
+  projects: [project("ios"), project("android")],
+  // The first launch of the app transforms all of its libraries, and each launch loads them anew.
+  testTimeout: 300_000,
+  workerIdleMemoryLimit: "1GB",
+};

@@ -1,39 +1,24 @@
 import { Platform } from "react-native";
 
+import { happen, launch, screen, wait } from "../app";
 import { fakeICloud } from "../backup/icloudModule";
 import { setOffline } from "../backup/network";
+import { heard, lookAtPhotoIn, storePictures, tiles } from "../board";
 import { phone, switchPhone } from "../fakes/phone";
-import { anItem } from "../records";
+import { press, record, takePhoto, tap, type, unlock } from "../hands";
+import { QUARTERS } from "../photos";
 
 let mockICloud;
 jest.mock("@/modules/icloud", () => ({ icloud: mockICloud }));
-jest.mock("expo-network", () => require("../backup/network"));
-jest.mock("@/components/ui/Glyph", () => ({ Glyph: () => null }));
 
-/** Starts the app's stores afresh on the current phone, and shows the Backup section. */
-async function launch() {
-  jest.clearAllTimers();
-  jest.resetModules();
-  const { act, fireEvent, render } = require("@testing-library/react-native/pure");
-  const { library, loadBoard, useBoard } = require("@/stores/board");
-  const { loadSettings, ...settings } = require("@/stores/settings");
-  const { BackupSection } = require("@/components/backup/BackupSection");
-  const { writeScratch } = require("@/lib/storage/files");
-  const after = (task) =>
-    act(async () => {
-      await task();
-      await jest.advanceTimersByTimeAsync(5000);
-    });
-  await Promise.all([loadBoard(), loadSettings()]);
-  const view = await render(require("react").createElement(BackupSection));
-  await after(require("@/stores/sync").startBackup);
-  const add = (label) =>
-    library.change(async (turn) => {
-      const photoPath = await turn.addMedia(await writeScratch(label, "jpg"), "jpg");
-      await turn.put(anItem({ label, photoPath }));
-    });
-  const labels = () => useBoard.getState().items.map((item) => item.label);
-  return { view, after, add, labels, fireEvent, ...settings };
+const BACKUP_MS = 5000;
+const onIOS = Platform.OS === "ios";
+
+async function launchIntoSettings() {
+  await launch();
+  await unlock();
+  await press("Settings");
+  await wait(BACKUP_MS);
 }
 
 /** Android restores the backup folder at install; iCloud is simply there. */
@@ -42,47 +27,57 @@ function replacePhone() {
   switchPhone().disk = new Map(restored);
 }
 
-const onIOS = Platform.OS === "ios";
-
 beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
-  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
   mockICloud = fakeICloud();
 });
 
 it("backs up a picture added offline, and brings it and the settings to a second phone", async () => {
   setOffline(true);
-  const first = await launch();
-  await first.after(() => first.add("dog"));
-  await first.after(() => first.changeSettings({ gridSize: 4 }));
-  expect(first.view.getByText("Offline")).toBeTruthy();
-  expect(first.view.queryAllByText("Never")).toHaveLength(onIOS ? 1 : 0);
+  await launch();
+  await press("Add first picture");
+  await takePhoto();
+  await record("I want the dog");
+  await type("Label", "dog");
+  await press("Save");
+  await press("Settings");
+  await press("Fewer pictures per page");
+  await press("Fewer pictures per page");
+  await wait(BACKUP_MS);
+  expect(screen.getByText("Offline")).toBeOnTheScreen();
+  expect(screen.queryAllByText("Never")).toHaveLength(onIOS ? 1 : 0);
 
-  await first.after(() => setOffline(false));
-  expect(first.view.getByText(onIOS ? "Up to date" : "Copy ready")).toBeTruthy();
-  expect(first.view.getByText(/^Today, \d\d:\d\d$/)).toBeTruthy();
-  expect(first.view.queryAllByText(/sync/i)).toHaveLength(onIOS ? 1 : 0);
+  await happen(() => setOffline(false), BACKUP_MS);
+  expect(screen.getByText(onIOS ? "Up to date" : "Copy ready")).toBeOnTheScreen();
+  expect(screen.getByText(/^Today, \d\d:\d\d$/)).toBeOnTheScreen();
+  expect(screen.queryAllByText(/sync/i)).toHaveLength(onIOS ? 1 : 0);
 
-  replacePhone();
-  const second = await launch();
-  expect(second.labels()).toEqual(["dog"]);
-  expect(second.useSettings.getState().gridSize).toBe(4);
+  await launch({ meanwhile: replacePhone });
+  await wait(BACKUP_MS);
+  expect(tiles()).toEqual(["dog"]);
+  await tap("dog");
+  expect(heard()).toEqual(["I want the dog"]);
+  expect((await lookAtPhotoIn("dog")).corners).toEqual(QUARTERS);
+  await unlock();
+  await press("Settings");
+  expect(screen.getByLabelText("2 by 2 grid")).toBeOnTheScreen();
 });
 
 if (onIOS) {
   it("shows the banner when signed out, and asks before using another account", async () => {
-    const first = await launch();
-    await first.after(() => first.add("dog"));
+    storePictures(["dog"], { silent: ["dog"] });
+    await launchIntoSettings();
     mockICloud.signedIn = null;
-    const { view } = await launch();
-    expect(view.getByText("Backup is off: sign in to your device's cloud account")).toBeTruthy();
+    await launchIntoSettings();
+    expect(
+      screen.getByText("Backup is off: sign in to your device's cloud account"),
+    ).toBeOnTheScreen();
 
     mockICloud.signedIn = "grandparent";
-    const app = await launch();
+    await launchIntoSettings();
     expect(await mockICloud.list("grandparent")).toEqual([]);
-    await app.fireEvent.press(app.view.getByText("Use this iCloud account"));
-    await app.after(() => {});
-    expect(app.view.getByText("Up to date")).toBeTruthy();
+    await press("Use this iCloud account");
+    await wait(BACKUP_MS);
+    expect(screen.getByText("Up to date")).toBeOnTheScreen();
     expect(await mockICloud.list("grandparent")).toHaveLength(3);
   });
 }

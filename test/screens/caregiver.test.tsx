@@ -1,0 +1,115 @@
+import { StyleSheet } from "react-native";
+
+import { launch, screen, setAppState, wait } from "../app";
+import { numbered, storedRecords, storePictures, tiles } from "../board";
+import { phone } from "../fakes/phone";
+import { answerSum, button, holdGear, press, tap, type, unlock } from "../hands";
+
+const editing = () => screen.queryByRole("button", { name: "Done" }) !== null;
+
+function gridShape() {
+  const slots = tiles().map((label) => StyleSheet.flatten(button(label).parent.props.style));
+  return ["left", "top"].map((side) => new Set(slots.map((slot) => slot[side])).size);
+}
+
+async function inSettings(change) {
+  await unlock();
+  await press("Settings");
+  await change();
+  await press("Back");
+  await press("Done");
+}
+
+async function pressRepeatedly(name, times) {
+  for (let count = 0; count < times; count++) await press(name);
+}
+
+beforeEach(async () => {
+  storePictures(numbered(12));
+  await launch();
+});
+
+it("opens Edit mode only for a 2 s hold and the right sum", async () => {
+  await tap("Edit board");
+  await holdGear(1900);
+  expect(screen.queryByLabelText("Answer")).toBeNull();
+  await holdGear(2000);
+  await answerSum(1);
+  expect(editing()).toBe(false);
+  await answerSum();
+  expect(editing()).toBe(true);
+});
+
+it("shows the Board for a link to a caregiver's screen", async () => {
+  await launch({ url: "/settings" });
+  expect(screen.queryByText("Pictures per page")).toBeNull();
+  expect(tiles()).toEqual(numbered(6));
+});
+
+it("ends Edit mode on leaving the app, and after two idle minutes", async () => {
+  await unlock();
+  await setAppState("inactive");
+  expect(editing()).toBe(true);
+  await setAppState("background");
+  await setAppState("active");
+  expect(editing()).toBe(false);
+  await unlock();
+  await wait(120_000);
+  expect(editing()).toBe(false);
+});
+
+it("lays twelve pictures out on three pages of four, or two pages of ten", async () => {
+  await inSettings(() => pressRepeatedly("Fewer pictures per page", 2));
+  expect(gridShape()).toEqual([2, 2]);
+  expect(screen.getByLabelText("Page 1 of 3")).toBeOnTheScreen();
+  await inSettings(() => pressRepeatedly("More pictures per page", 6));
+  expect(gridShape()).toEqual([2, 5]);
+  expect(screen.getByLabelText("Page 1 of 2")).toBeOnTheScreen();
+});
+
+it("follows the settings for cues, the silent switch and the screen", async () => {
+  await inSettings(async () => {
+    for (const name of [
+      "Haptic on tap",
+      "Highlight on play",
+      "Play when muted",
+      "Keep screen awake",
+    ]) {
+      await press(name, "switch");
+    }
+  });
+  await tap("word 1");
+  expect(phone().heard).toHaveLength(1);
+  expect(phone().haptics).toBe(0);
+  expect(screen.queryByTestId("highlight")).toBeNull();
+  expect(phone().audio.mode.playsInSilentMode).toBe(false);
+  expect(phone().running.awake).toBe(true);
+});
+
+it("gathers pictures in a category, and leaves them in All when it is deleted", async () => {
+  await unlock();
+  await press("Add category");
+  await type("Name", "Family");
+  await press("Blue", "radio");
+  await press("House", "radio");
+  await press("Save");
+  expect(storedRecords()).toContainEqual(
+    expect.objectContaining({ name: "Family", color: "#1F5FD6", icon: "home" }),
+  );
+  for (const label of ["word 2", "word 5"]) {
+    await tap(label);
+    await press("Family", "checkbox");
+    await press("Save");
+  }
+  await press("Done");
+  await tap("Family", { role: "tab" });
+  expect(tiles()).toEqual(["word 2", "word 5"]);
+
+  await unlock();
+  await press("Edit Family");
+  await press("Delete");
+  await press("Delete category only");
+  await press("Done");
+  expect(screen.getAllByRole("tab")).toHaveLength(1);
+  expect(tiles()).toEqual(numbered(6));
+});

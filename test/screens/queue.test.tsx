@@ -1,0 +1,102 @@
+import { happen, launch, screen, setAppState, wait } from "../app";
+import { CLIP_MS, heard, inside, sounding, storePictures } from "../board";
+import { phone } from "../fakes/phone";
+import { button, press, tap, unlock } from "../hands";
+
+const STEP_MS = CLIP_MS + 400;
+
+const entries = () => screen.queryAllByTestId("queue-entry");
+const highlighted = () => entries().findIndex((entry) => inside(entry, "highlight").length > 0);
+
+async function queue(...labels) {
+  for (const label of labels) await tap(`Add ${label} to queue`);
+  await wait(CLIP_MS);
+  phone().heard = [];
+}
+
+// The sortable list draws these from Reanimated, the second because no native view is there.
+const LIST_WARNINGS = /Dependencies should only be used on the web|animatedRef is not initialized/;
+const { warn } = console;
+jest.spyOn(console, "warn").mockImplementation((text, ...rest) => {
+  if (!LIST_WARNINGS.test(text)) warn(text, ...rest);
+});
+
+beforeEach(async () => {
+  storePictures(["want", "juice", "quiet"], { silent: ["quiet"] });
+  await launch();
+});
+
+it("plays its entries in order, highlighting each, with a gap between them", async () => {
+  await queue("want", "juice", "want");
+  await tap("Play queue");
+  for (const index of [0, 1, 2]) {
+    expect(highlighted()).toBe(index);
+    await wait(STEP_MS);
+  }
+  expect(heard()).toEqual(["want", "juice", "want"]);
+  expect((phone().heard[1].at - phone().heard[0].at) / STEP_MS).toBeCloseTo(1);
+  expect(highlighted()).toBe(-1);
+  expect(button("Play queue")).toBeEnabled();
+});
+
+it("takes a bounce on Play as one press, and stops at a later one", async () => {
+  await queue("want", "juice", "want");
+  await tap("Play queue", { thenMs: 150 });
+  await tap("Stop queue", { thenMs: STEP_MS });
+  expect(sounding()).toEqual(["juice"]);
+  await tap("Stop queue");
+  expect(sounding()).toEqual([]);
+  await wait(3 * STEP_MS);
+  expect(heard()).toEqual(["want", "juice"]);
+});
+
+it("holds ten entries, also after a restart, and refuses an eleventh", async () => {
+  await queue(...Array(10).fill("want"));
+  expect(screen.queryByText("Queue is full")).toBeNull();
+  await tap("Add juice to queue");
+  expect(screen.getByRole("alert", { name: "Queue is full" })).toBeOnTheScreen();
+  expect(entries()).toHaveLength(10);
+  await launch();
+  expect(entries()).toHaveLength(10);
+});
+
+it("skips a silent picture, and moves on when no finish event comes", async () => {
+  await queue("want", "quiet", "juice");
+  phone().audio.finishEvents = false;
+  await tap("Play queue", { thenMs: 5 * STEP_MS });
+  expect(heard()).toEqual(["want", "juice"]);
+  expect(button("Play queue")).toBeEnabled();
+});
+
+it("loses entries to their ×, to a deleted picture and to Clear", async () => {
+  await queue("want", "juice", "quiet", "want");
+  await tap("Remove juice from queue");
+  expect(entries()).toHaveLength(3);
+  await unlock();
+  await tap("want");
+  await press("Delete");
+  await press("Delete picture");
+  await press("Done");
+  expect(entries()).toHaveLength(1);
+  await tap("Clear queue");
+  expect(entries()).toHaveLength(0);
+});
+
+it("stops on leaving the app, and does not go on after coming back", async () => {
+  await queue("want", "juice");
+  await tap("Play queue");
+  await setAppState("background");
+  await setAppState("active");
+  await wait(3 * STEP_MS);
+  expect(heard()).toEqual(["want"]);
+  expect(button("Play queue")).toBeEnabled();
+});
+
+it("is not left playing by a call that pauses its clip", async () => {
+  await queue("want", "juice");
+  await tap("Play queue");
+  await happen(() => phone().running.players.forEach((player) => player.pause()), 3 * STEP_MS);
+  expect(highlighted()).toBe(-1);
+  await tap("Play queue");
+  expect(sounding()).toEqual(["want"]);
+});
