@@ -10,7 +10,6 @@ import { cutRect, decodeEdge } from "@/lib/model/framing";
 import { shrunkTo } from "@/lib/model/geometry";
 import { files, writeScratch } from "@/lib/storage/files";
 
-import { flattenPng } from "./flatten";
 import type { RenderedPhoto, RenderJob } from "./render.types";
 
 const USUAL_SHAPE = { width: 4, height: 3 };
@@ -32,6 +31,8 @@ export async function renderPhoto(job: RenderJob): Promise<RenderedPhoto> {
   async function onWhite(image: ImageRef): Promise<ImageRef> {
     const png = await image.saveAsync({ format: SaveFormat.PNG });
     scratchFiles.push(png.uri);
+    // Loaded on demand, so that launch does not wait for a PNG codec.
+    const { flattenPng } = await import("./flatten");
     const flat = flattenPng(await files.readStart(png.uri, Infinity));
     if (!flat) return image;
     const flatUri = await writeScratch(flat, "png");

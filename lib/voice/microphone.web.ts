@@ -19,5 +19,5 @@ export function createRecorder(): AudioRecorder {
   const web = AudioModule as unknown as {
     AudioRecorderWeb: new (options: object) => AudioRecorder;
   };
-  return new web.AudioRecorderWeb({ mimeType: "audio/webm", bitsPerSecond: 64_000 });
+  return new web.AudioRecorderWeb({ mimeType: "audio/webm", bitRate: 64_000 });
 }
