@@ -24,7 +24,7 @@ import {
   openNewPicture,
   savePhoto,
 } from "./support/photos";
-import { boardFiles, openWith, storedFiles } from "./support/storage";
+import { aCategory, boardFiles, openWith, storedFiles } from "./support/storage";
 
 const preview = (page) => page.getByRole("img", { name: "Photo preview" }).locator("img");
 const label = (page) => page.getByRole("textbox", { name: "Label" });
@@ -513,3 +513,25 @@ for (const state of ["missing", "unreadable"]) {
     await expect.poll(() => sounds(page)).toHaveLength(1);
   });
 }
+
+test("going back to a category paints no frame without its photos", async ({ page }) => {
+  const food = aCategory("Food");
+  const pictures = [{ label: "Cup", categoryIds: [food.id] }, { label: "Ball" }];
+  await openWith(page, await boardFiles(pictures, [food]));
+  const ball = button(page, "Ball").locator("img");
+  await expect(ball).toHaveJSProperty("naturalWidth", 64);
+  await page.getByRole("tab", { name: "Food" }).click();
+  await expect(ball).toBeHidden();
+  const firstFrame = await page.evaluateHandle(() => ({
+    painted: new Promise((report) =>
+      (function look() {
+        const tile = document.querySelector('[aria-label="Ball"]');
+        if (!tile) return requestAnimationFrame(look);
+        const photo = tile.querySelector("img");
+        report(photo?.naturalWidth > 0 && photo.checkVisibility({ opacityProperty: true }));
+      })(),
+    ),
+  }));
+  await page.getByRole("tab", { name: "All" }).click();
+  expect(await firstFrame.evaluate(({ painted }) => painted)).toBe(true);
+});

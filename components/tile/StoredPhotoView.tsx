@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { type ReactElement, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Glyph } from "@/components/ui/Glyph";
 import { Words } from "@/components/ui/Words";
@@ -28,6 +28,8 @@ export function StoredPhotoView({ photo, area }: StoredPhotoViewProps): ReactEle
       {uri && (
         <Image
           source={{ uri }}
+          // In a browser only a placeholder is there in the first frame.
+          placeholder={Platform.OS === "web" ? { uri } : undefined}
           accessibilityLabel=""
           contentFit="cover"
           // The file is on the device already; a second copy on disk would outlive its deletion.
