@@ -6,7 +6,6 @@ import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Field } from "@/components/ui/Field";
 import { FormScreen } from "@/components/ui/FormScreen";
-import { Notice } from "@/components/ui/Notice";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Section } from "@/components/ui/Section";
 import { Wrap } from "@/components/ui/Wrap";
@@ -17,6 +16,7 @@ import { type CategoryFields, deleteRecord, saveCategory, useBoard } from "@/sto
 import { ask } from "@/stores/messages";
 
 import { Position } from "./Position";
+import { SaveBar } from "./SaveBar";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useSubmit } from "./useSubmit";
 
@@ -56,12 +56,7 @@ export function CategoryEditor(): ReactElement {
   return (
     <FormScreen
       title={id ? "Edit category" : "New category"}
-      footer={
-        <>
-          {problem && <Notice tone="error" text={problem} />}
-          <Button title="Save" tone="action" onPress={() => submit(save)} />
-        </>
-      }
+      footer={<SaveBar problem={problem} onSave={() => submit(save)} />}
     >
       <View aria-hidden style={styles.preview}>
         <Chip name={tidyText(name) || "Category"} icon={icon} color={color} selected />

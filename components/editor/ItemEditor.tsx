@@ -4,7 +4,6 @@ import { type ReactElement, useEffect, useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { FormScreen } from "@/components/ui/FormScreen";
-import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { type Draft, hasChanges } from "@/lib/model/draft";
 import { labelProblem } from "@/lib/model/text";
@@ -19,6 +18,7 @@ import { useOpenItems } from "@/stores/view";
 import { CategoryChoice } from "./CategoryChoice";
 import { PhotoPanel } from "./PhotoPanel";
 import { Position } from "./Position";
+import { SaveBar } from "./SaveBar";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useSubmit } from "./useSubmit";
 import { VoicePanel } from "./VoicePanel";
@@ -71,12 +71,7 @@ function ItemForm({ draft, changed }: { draft: Draft; changed: boolean }): React
   return (
     <FormScreen
       title={isNew ? "New picture" : "Edit picture"}
-      footer={
-        <>
-          {problem && <Notice tone="error" text={problem} />}
-          <Button title="Save" tone="action" disabled={photoBusy} onPress={() => submit(save)} />
-        </>
-      }
+      footer={<SaveBar problem={problem} disabled={photoBusy} onSave={() => submit(save)} />}
     >
       <PhotoPanel draft={draft} />
       <VoicePanel voice={content.voice} hasPhoto={content.photo !== null} />
