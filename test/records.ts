@@ -25,15 +25,3 @@ export function anItem(fields = {}) {
     ...fields,
   };
 }
-
-export function aCategory(fields = {}) {
-  const look = { name: "Family", color: "#1F5FD6", icon: "home" };
-  return {
-    kind: "category",
-    id: randomUUID(),
-    order: 0,
-    ...firstStamps(START),
-    ...look,
-    ...fields,
-  };
-}

@@ -23,4 +23,4 @@ export async function getRecordingPermissionsAsync() {
   return { granted: allowed, canAskAgain: allowed };
 }
 
-export const requestRecordingPermissionsAsync = getRecordingPermissionsAsync;
+export const requestRecordingPermissionsAsync = () => getRecordingPermissionsAsync();

@@ -1,7 +1,7 @@
 import { launch, screen, wait } from "../app";
-import { heard, storedFiles, storePictures, tiles } from "../board";
+import { heard, photoIn, storedFiles, storePictures, tiles } from "../board";
 import { phone } from "../fakes/phone";
-import { press, record, tap, unlock } from "../hands";
+import { choosePhoto, press, record, takePhoto, tap, unlock } from "../hands";
 
 it("loads the rest around a damaged record, tells only the caregiver, and deletes nothing", async () => {
   storePictures(["yes", "no"]);
@@ -43,4 +43,21 @@ it("does not stay highlighted for a missing recording, which can be made again",
   await press("Done");
   await tap("yes");
   expect(heard()).toEqual(["yes again"]);
+});
+
+it("keeps the earlier photo and recording when a full disk refuses new ones", async () => {
+  await launch();
+  await press("Add first picture");
+  await takePhoto();
+  await record("first");
+  const earlier = photoIn("Photo preview");
+
+  phone().diskFull = true;
+  await choosePhoto();
+  await record("second");
+  expect(screen.getByRole("alert", { name: /out of space/ })).toBeOnTheScreen();
+  expect(screen.getByRole("alert", { name: /Check free space/ })).toBeOnTheScreen();
+  expect(photoIn("Photo preview")).toBe(earlier);
+  await press("Play recording");
+  expect(heard()).toEqual(["first"]);
 });

@@ -14,13 +14,6 @@ async function queue(...labels) {
   phone().heard = [];
 }
 
-// The sortable list draws these from Reanimated, the second because no native view is there.
-const LIST_WARNINGS = /Dependencies should only be used on the web|animatedRef is not initialized/;
-const { warn } = console;
-jest.spyOn(console, "warn").mockImplementation((text, ...rest) => {
-  if (!LIST_WARNINGS.test(text)) warn(text, ...rest);
-});
-
 beforeEach(async () => {
   storePictures(["want", "juice", "quiet"], { silent: ["quiet"] });
   await launch();
