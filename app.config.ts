@@ -28,7 +28,8 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/images/icon.png" },
   plugins: [
-    "expo-router",
+    // The screens are small, and fetching the Board as a separate file nearly doubles launch time.
+    ["expo-router", { asyncRoutes: false }],
     [
       "expo-splash-screen",
       { image: "./assets/images/mark.png", imageWidth: 220, backgroundColor: CREAM },
