@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { button, expect, sounds, test } from "./support/app";
 import { centreOf, fingersOn, pause } from "./support/fingers";

@@ -74,7 +74,7 @@ export async function openCamera(photo) {
   await wait();
 }
 
-export async function takePhoto(photo) {
+export async function shootAndAccept(photo) {
   await openCamera(photo);
   await press("Shutter");
   await press("Use photo");

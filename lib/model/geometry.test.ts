@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { CENTRED, cutRect, decodeEdge, panned, placeBehind, turned, zoomed } from "./framing";
 import { fitPhoto, shrunkTo } from "./geometry";

@@ -5,7 +5,7 @@ import { fakeICloud } from "../backup/icloudModule";
 import { setOffline } from "../backup/network";
 import { heard, lookAtPhotoIn, storePictures, tiles } from "../board";
 import { phone, switchPhone } from "../fakes/phone";
-import { press, record, takePhoto, tap, type, unlock } from "../hands";
+import { press, record, shootAndAccept, tap, type, unlock } from "../hands";
 import { QUARTERS } from "../photos";
 
 let mockICloud;
@@ -35,7 +35,7 @@ it("backs up a picture added offline, and brings it and the settings to a second
   setOffline(true);
   await launch();
   await press("Add first picture");
-  await takePhoto();
+  await shootAndAccept();
   await record("I want the dog");
   await type("Label", "dog");
   await press("Save");

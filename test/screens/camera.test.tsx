@@ -1,7 +1,7 @@
 import { launch, screen, setAppState, wait } from "../app";
 import { filesUnder, lookAtPhotoIn } from "../board";
 import { phone } from "../fakes/phone";
-import { button, choosePhoto, openCamera, press, takePhoto } from "../hands";
+import { button, choosePhoto, openCamera, press, shootAndAccept } from "../hands";
 import { blocks } from "../photos";
 
 const PREVIEW = "Photo preview";
@@ -13,12 +13,12 @@ beforeEach(async () => {
 
 it("stores the square that the viewfinder showed, whatever shape the camera returns", async () => {
   const stripes = ["red", "green", "blue", "red"];
-  await takePhoto(await blocks([stripes], 2400, 1200).jpeg().toBuffer());
+  await shootAndAccept(await blocks([stripes], 2400, 1200).jpeg().toBuffer());
   const wide = await lookAtPhotoIn(PREVIEW);
   expect(wide).toMatchObject({ width: 1024, height: 1024 });
   expect(wide.corners[0]).toEqual(["green", "blue"]);
 
-  await takePhoto(
+  await shootAndAccept(
     await blocks(
       stripes.map((color) => [color]),
       300,

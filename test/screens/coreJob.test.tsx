@@ -11,7 +11,7 @@ import {
   tiles,
 } from "../board";
 import { phone } from "../fakes/phone";
-import { button, choosePhoto, press, record, takePhoto, tap, type } from "../hands";
+import { button, choosePhoto, press, record, shootAndAccept, tap, type } from "../hands";
 import { aPhoto, QUARTERS } from "../photos";
 
 it("opens empty, with two ways to begin", async () => {
@@ -26,7 +26,7 @@ it("opens empty, with two ways to begin", async () => {
 it("makes a tile from the camera and a recording, which speaks, also after a restart", async () => {
   await launch();
   await press("Add first picture");
-  await takePhoto();
+  await shootAndAccept();
   await record("I want the dog", 3000);
   expect(screen.getByRole("timer")).toHaveTextContent("0:03");
   await type("Label", "dog");
@@ -74,7 +74,7 @@ it("does not save a picture without a photo", async () => {
 it("still shows and speaks after the documents folder has moved", async () => {
   await launch();
   await press("Add first picture");
-  await takePhoto();
+  await shootAndAccept();
   await record("more");
   await press("Save");
 
@@ -93,7 +93,7 @@ it("still shows and speaks after the documents folder has moved", async () => {
 it("keeps the draft when the disk is full, and saves it once there is room", async () => {
   await launch();
   await press("Add first picture");
-  await takePhoto();
+  await shootAndAccept();
   await record("juice please");
   phone().diskFull = true;
   await type("Label", "juice");

@@ -1,7 +1,7 @@
 import { launch, screen, wait } from "../app";
 import { heard, photoIn, storedFiles, storePictures, tiles } from "../board";
 import { phone } from "../fakes/phone";
-import { choosePhoto, press, record, takePhoto, tap, unlock } from "../hands";
+import { choosePhoto, press, record, shootAndAccept, tap, unlock } from "../hands";
 
 it("loads the rest around a damaged record, tells only the caregiver, and deletes nothing", async () => {
   storePictures(["yes", "no"]);
@@ -48,7 +48,7 @@ it("does not stay highlighted for a missing recording, which can be made again",
 it("keeps the earlier photo and recording when a full disk refuses new ones", async () => {
   await launch();
   await press("Add first picture");
-  await takePhoto();
+  await shootAndAccept();
   await record("first");
   const earlier = photoIn("Photo preview");
 
