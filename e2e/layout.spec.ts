@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 
 import { answerGate, button, expect, test } from "./support/app";
 import { aCategory, boardFiles, numbered, openWith } from "./support/storage";
