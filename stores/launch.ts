@@ -1,6 +1,7 @@
 import { create } from "zustand";
 
 import { onBackground } from "@/lib/device/appState";
+import { ignoreStraySwipes } from "@/lib/device/straySwipes";
 import { explain } from "@/lib/model/problem";
 import { orphanedPick } from "@/lib/photo/pick";
 import { claimStorage } from "@/lib/storage/claim";
@@ -48,6 +49,7 @@ export async function launch(): Promise<void> {
 function followDevice(): void {
   const applyMuteSetting = (): void =>
     void setPlayWhenMuted(useSettings.getState().playWhenMuted).catch(() => {});
+  ignoreStraySwipes();
   applyMuteSetting();
   useSettings.subscribe(
     (now, before) => now.playWhenMuted !== before.playWhenMuted && applyMuteSetting(),

@@ -1,0 +1,2 @@
+/** Only a browser takes a swipe as a wish to leave. */
+export function ignoreStraySwipes(): void {}

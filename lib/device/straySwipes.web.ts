@@ -1,0 +1,29 @@
+function canScroll(element: Element | null, dx: number, dy: number): boolean {
+  if (!element) return false;
+  const { scrollLeft, scrollWidth, clientWidth, scrollHeight, clientHeight } = element;
+  const { overflowX, overflowY } = getComputedStyle(element);
+  const roomAcross = dx > 0 ? scrollLeft : scrollWidth - clientWidth - scrollLeft;
+  const scrolls =
+    Math.abs(dx) > Math.abs(dy)
+      ? overflowX === "auto" && roomAcross >= 1
+      : overflowY === "auto" && scrollHeight > clientHeight;
+  return scrolls || canScroll(element.parentElement, dx, dy);
+}
+
+/** Chromium goes back a page on a swipe that scrolls nothing, whatever the style sheet says. */
+export function ignoreStraySwipes(): void {
+  function watch({ target, changedTouches }: TouchEvent): void {
+    const start = changedTouches[0];
+    if (!start || !(target instanceof Element)) return;
+    const refuse = (event: Event): void => {
+      const now = (event as TouchEvent).changedTouches[0] ?? start;
+      const scrolls = canScroll(target, now.clientX - start.clientX, now.clientY - start.clientY);
+      if (event.cancelable && !scrolls) event.preventDefault();
+    };
+    // On the element itself, since it may leave the page while the finger is down.
+    target.addEventListener("touchmove", refuse, { passive: false });
+    const stop = (): void => target.removeEventListener("touchmove", refuse);
+    target.addEventListener("touchend", stop, { once: true });
+  }
+  addEventListener("touchstart", watch, { passive: false, capture: true });
+}
