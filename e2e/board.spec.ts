@@ -66,6 +66,19 @@ test("the queue holds 10, and can be trimmed and cleared", async ({ page }) => {
   await expect(page.getByTestId("queue-entry")).toHaveCount(0);
 });
 
+test("a finger scrolls a long queue", async ({ page }) => {
+  await openWith(page, await boardFiles(numbered(2)));
+  await queue(page, "P2", ...Array(4).fill("P1"));
+  await expect(page.getByTestId("queue-entry")).toHaveCount(5);
+  await expect(button(page, "Remove P2 from queue")).not.toBeInViewport();
+  const { y } = await centreOf(button(page, "Play queue"));
+  const fingers = await fingersOn(page);
+  await expect(async () => {
+    await fingers.stroke({ x: 100, y: y + 20 }, [40, 0], [40, 0], [40, 0]);
+    await expect(button(page, "Remove P2 from queue")).toBeInViewport({ timeout: 2000 });
+  }).toPass({ timeout: 15_000 });
+});
+
 test("a thumbnail is dragged to a new place in the queue", async ({ page }) => {
   await openWith(page, await boardFiles(numbered(3)));
   await queue(page, "P1", "P2", "P3");

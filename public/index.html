@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      /* The drag handles switch touch scrolling off, though a drag needs a hold first. */
+      #queue-strip * {
+        touch-action: pan-x pan-y !important;
+      }
     </style>
   </head>
   <body>

@@ -33,6 +33,7 @@ export default function QueueStrip({ entries, upright }: QueueStripProps): React
   return (
     <Animated.ScrollView
       ref={scroller}
+      id="queue-strip"
       horizontal={!upright}
       showsHorizontalScrollIndicator={false}
       showsVerticalScrollIndicator={false}
