@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/images/icon.png" },
   plugins: [
-    // The screens are small, and fetching the Board as a separate file nearly doubles launch time.
+    // That would fetch the Board as a separate file too, which nearly doubles launch time.
     ["expo-router", { asyncRoutes: false }],
     [
       "expo-splash-screen",
@@ -41,7 +41,8 @@ const config: ExpoConfig = {
     "./modules/plugins/withAutoBackup.ts",
     ...(USES_ICLOUD ? ["./modules/plugins/withICloud.ts"] : []),
   ],
-  experiments: { typedRoutes: true },
+  // Granular chunks keep what two on-demand screens share out of the browser's first script.
+  experiments: { typedRoutes: true, chunking: { mode: "granular" } },
 };
 
 export default config;

@@ -1,13 +1,12 @@
-import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { Dialogs } from "@/components/Dialogs";
-import { FONT_FILES } from "@/components/ui/fonts";
+import { PointersRoot } from "@/components/touch/Pointers";
+import { loadFonts } from "@/components/ui/fonts";
 import { Message } from "@/components/ui/Message";
 import { Toast } from "@/components/ui/Toast";
 import { palette } from "@/constants/theme";
@@ -17,14 +16,12 @@ import { launch, useLaunch } from "@/stores/launch";
 export const unstable_settings = { anchor: "index" };
 
 void preventAutoHideAsync();
-void launch();
+void launch(loadFonts());
 
 export default function AppLayout(): ReactElement | null {
-  // Without its fonts the board still speaks, so a failure only ends the wait.
-  const fontsSettled = useFonts(FONT_FILES).some(Boolean);
   const state = useLaunch();
   const editing = useAccess((access) => access.editing);
-  const waiting = !fontsSettled || state.phase === "loading";
+  const waiting = state.phase === "loading";
 
   useEffect(() => {
     if (!waiting) hide();
@@ -32,7 +29,7 @@ export default function AppLayout(): ReactElement | null {
 
   if (waiting) return null;
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <PointersRoot style={styles.app}>
       <StatusBar style="dark" />
       {state.phase === "blocked" ? (
         <Message alert icon="information-circle" title={state.title} text={state.message} />
@@ -51,7 +48,7 @@ export default function AppLayout(): ReactElement | null {
       )}
       <Dialogs />
       <Toast />
-    </GestureHandlerRootView>
+    </PointersRoot>
   );
 }
 

@@ -1,1 +1,5 @@
-export { PhotoCapture as default } from "@/components/capture/PhotoCapture";
+import { screenOnDemand } from "@/components/ui/screenOnDemand";
+
+export default screenOnDemand(
+  async () => (await import("@/components/capture/PhotoCapture")).PhotoCapture,
+);

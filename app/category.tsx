@@ -1,1 +1,5 @@
-export { CategoryEditor as default } from "@/components/editor/CategoryEditor";
+import { screenOnDemand } from "@/components/ui/screenOnDemand";
+
+export default screenOnDemand(
+  async () => (await import("@/components/editor/CategoryEditor")).CategoryEditor,
+);

@@ -1,1 +1,5 @@
-export { PhotoReframe as default } from "@/components/capture/PhotoReframe";
+import { screenOnDemand } from "@/components/ui/screenOnDemand";
+
+export default screenOnDemand(
+  async () => (await import("@/components/capture/PhotoReframe")).PhotoReframe,
+);

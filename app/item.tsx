@@ -1,1 +1,5 @@
-export { ItemEditor as default } from "@/components/editor/ItemEditor";
+import { screenOnDemand } from "@/components/ui/screenOnDemand";
+
+export default screenOnDemand(
+  async () => (await import("@/components/editor/ItemEditor")).ItemEditor,
+);

@@ -1,1 +1,5 @@
-export { SettingsForm as default } from "@/components/settings/SettingsForm";
+import { screenOnDemand } from "@/components/ui/screenOnDemand";
+
+export default screenOnDemand(
+  async () => (await import("@/components/settings/SettingsForm")).SettingsForm,
+);

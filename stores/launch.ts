@@ -3,19 +3,20 @@ import { create } from "zustand";
 import { onBackground } from "@/lib/device/appState";
 import { ignoreStraySwipes } from "@/lib/device/straySwipes";
 import { explain } from "@/lib/model/problem";
+import { loadPhotoAddress } from "@/lib/photo/display";
 import { orphanedPick } from "@/lib/photo/pick";
 import { claimStorage } from "@/lib/storage/claim";
 import { files } from "@/lib/storage/files";
 import { setPlayWhenMuted } from "@/lib/voice/audioMode";
 
 import { lockUnlessOnErrand } from "./access";
-import { library, loadBoard } from "./board";
+import { library, loadBoard, useBoard } from "./board";
 import { tidyOriginals } from "./draft";
 import { currentDraft, loadDraft } from "./draftState";
 import { takeInPhoto } from "./draftPhoto";
 import { loadQueue } from "./queue";
 import { loadSettings, useSettings } from "./settings";
-import { stopSpeaking } from "./speech";
+import { preparePage, stopSpeaking } from "./speech";
 import { startBackup } from "./sync";
 
 type LaunchState =
@@ -27,7 +28,8 @@ function block(title: string, message: string): void {
   useLaunch.setState({ phase: "blocked", title, message });
 }
 
-export async function launch(): Promise<void> {
+/** The app shows once the board has loaded and `fonts` has settled. */
+export async function launch(fonts: Promise<void>): Promise<void> {
   try {
     await claimStorage(() =>
       block(
@@ -40,6 +42,7 @@ export async function launch(): Promise<void> {
     return block("The board could not be opened", explain(error));
   }
   followDevice();
+  await Promise.all([loadFirstPage(), fonts]);
   useLaunch.setState({ phase: "ready" });
   // Whatever cannot be tidied now is tried again at the next launch.
   await tidy().catch(() => {});
@@ -58,6 +61,13 @@ function followDevice(): void {
     stopSpeaking();
     lockUnlessOnErrand();
   });
+}
+
+/** So that the Board's first frame has its photos, and its recordings are on their way. */
+async function loadFirstPage(): Promise<void> {
+  const items = useBoard.getState().items.slice(0, useSettings.getState().gridSize);
+  preparePage(items);
+  await Promise.all(items.map(({ photoPath }) => loadPhotoAddress(photoPath)));
 }
 
 async function tidy(): Promise<void> {

@@ -37,6 +37,14 @@ export function stopSpeaking(): void {
   if (useSpeech.getState().queuePlaying) useSpeech.setState({ queuePlaying: false });
 }
 
+/** Loads the recordings of the tiles in sight. */
+export function preparePage(items: Item[]): void {
+  prepareVoices(
+    "page",
+    items.flatMap((item) => item.audioPath ?? []),
+  );
+}
+
 /** Nothing is read or awaited before the sound starts. */
 export function speakTile(item: Item): void {
   if (useSpeech.getState().tile !== item.id) {

@@ -11,7 +11,7 @@ jest.mock("expo-image-picker", () => require("./fakes/picker"));
 jest.mock("expo-image-manipulator", () => require("./fakes/manipulator"));
 jest.mock("expo-haptics", () => require("./fakes/cues").haptics);
 jest.mock("expo-keep-awake", () => require("./fakes/cues").keepAwake);
-jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock("expo-font", () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock("react-native-pager-view", () => require("./fakes/pager"));
 jest.mock("react-native-gesture-handler", () => require("./fakes/gestures").gestureHandler);
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));

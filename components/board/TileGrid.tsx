@@ -9,8 +9,8 @@ import { photoOf } from "@/lib/model/draft";
 import type { Point } from "@/lib/model/geometry";
 import { type Grid, inCorner, onPage, slotAt, slotRect } from "@/lib/model/grid";
 import type { Item } from "@/lib/model/records";
-import { prepareVoices } from "@/lib/voice/speaker";
 import { useAccess } from "@/stores/access";
+import { preparePage } from "@/stores/speech";
 import { useView } from "@/stores/view";
 
 import { AddTile } from "./AddTile";
@@ -36,12 +36,7 @@ export function TileGrid({ items, grid, paging }: TileGridProps): ReactElement {
   const { drag, targetSlot, touchFor } = useTileDrag(items, grid, paging);
   const { page, pageCount } = paging;
 
-  useEffect(() => {
-    prepareVoices(
-      "page",
-      onPage(items, page, grid.perPage).flatMap((item) => item.audioPath ?? []),
-    );
-  }, [items, page, grid.perPage]);
+  useEffect(() => preparePage(onPage(items, page, grid.perPage)), [items, page, grid.perPage]);
 
   const showsAddTile = (index: number, filled: number): boolean =>
     editing && index === pageCount - 1 && filled < grid.columns * grid.rows;

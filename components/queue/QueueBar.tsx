@@ -1,15 +1,21 @@
-import { lazy, type ReactElement, Suspense, useEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SteadyButton } from "@/components/touch/SteadyButton";
 import { Glyph } from "@/components/ui/Glyph";
+import { onDemand } from "@/components/ui/onDemand";
 import { palette, radii } from "@/constants/theme";
 import { useBoard } from "@/stores/board";
 import { setQueue, useQueue } from "@/stores/queue";
 import { prepareQueue, toggleQueuePlayback, useSpeech } from "@/stores/speech";
 
-// Its sortable list is large, and an empty queue has no need of it.
-const QueueStrip = lazy(() => import("./QueueStrip"));
+import { PlainStrip } from "./PlainStrip";
+
+// The libraries for dragging are large, so the sentence shows and plays without waiting for them.
+const QueueStrip = onDemand(
+  async () => (await import("./SortableStrip")).SortableStrip,
+  PlainStrip,
+);
 
 export function QueueBar({ upright }: { upright: boolean }): ReactElement {
   const entries = useQueue((queue) => queue.entries);
@@ -29,9 +35,7 @@ export function QueueBar({ upright }: { upright: boolean }): ReactElement {
         <Glyph name="trash-outline" />
       </SteadyButton>
       <View style={styles.strip}>
-        <Suspense>
-          {!empty && <QueueStrip key={String(upright)} entries={entries} upright={upright} />}
-        </Suspense>
+        {!empty && <QueueStrip key={String(upright)} entries={entries} upright={upright} />}
       </View>
       <SteadyButton
         name={playing ? "Stop queue" : "Play queue"}

@@ -1,6 +1,5 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import Sortable from "react-native-sortables";
+import type { ComponentType, ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Highlight } from "@/components/tile/Highlight";
 import { StoredPhotoView } from "@/components/tile/StoredPhotoView";
@@ -19,7 +18,13 @@ import { useSpeech } from "@/stores/speech";
 export const THUMBNAIL_CELL = 74;
 const PHOTO = { width: 53, height: 53 };
 
-export function QueueThumbnail({ entry }: { entry: QueueEntry }): ReactElement | null {
+interface QueueThumbnailProps {
+  entry: QueueEntry;
+  /** Wraps the part by which it is dragged. */
+  Handle?: ComponentType<{ style: ViewStyle; children: ReactNode }>;
+}
+
+export function QueueThumbnail({ entry, Handle = View }: QueueThumbnailProps): ReactElement | null {
   const item = useBoard(() => storedItem(entry.itemId));
   const speaking = useSpeech((speech) => speech.entry === entry.key);
   const highlights = useSettings((settings) => settings.playHighlight);
@@ -27,12 +32,12 @@ export function QueueThumbnail({ entry }: { entry: QueueEntry }): ReactElement |
 
   return (
     <View testID="queue-entry" style={styles.cell}>
-      <Sortable.Handle style={styles.handle}>
+      <Handle style={styles.handle}>
         <View style={styles.photo}>
           <StoredPhotoView key={item.photoPath} photo={photoOf(item)} area={PHOTO} />
         </View>
         {speaking && highlights && <Highlight />}
-      </Sortable.Handle>
+      </Handle>
       <View style={styles.corner}>
         <SteadyButton
           name={`Remove ${spokenName(item.label)} from queue`}

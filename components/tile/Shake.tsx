@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import type { ReactElement } from "react";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -6,21 +6,15 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { useSpeech } from "@/stores/speech";
+import { SHAKE_OFFSETS, SHAKE_STEP_MS, type ShakeProps, useShakeCue } from "./shakeCue";
 
-const OFFSETS = [-8, 8, -5, 5, 0];
-const STEP_MS = 60;
-
-/** Shakes when this item has nothing to say. Reanimated leaves it still under Reduce Motion. */
-export function Shake({ itemId, children }: { itemId: string; children: ReactNode }): ReactElement {
+/** Reanimated leaves it still under Reduce Motion. */
+export function Shake({ itemId, children }: ShakeProps): ReactElement {
   const offset = useSharedValue(0);
-  useEffect(
-    () =>
-      useSpeech.subscribe(({ silent }, before) => {
-        if (silent === before.silent || silent?.id !== itemId) return;
-        offset.set(withSequence(...OFFSETS.map((x) => withTiming(x, { duration: STEP_MS }))));
-      }),
-    [itemId, offset],
+  useShakeCue(itemId, () =>
+    offset.set(
+      withSequence(...SHAKE_OFFSETS.map((x) => withTiming(x, { duration: SHAKE_STEP_MS }))),
+    ),
   );
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return <Animated.View style={shifted}>{children}</Animated.View>;

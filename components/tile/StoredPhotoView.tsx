@@ -1,6 +1,5 @@
-import { Image } from "expo-image";
 import { type ReactElement, useEffect, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Glyph } from "@/components/ui/Glyph";
 import { Words } from "@/components/ui/Words";
@@ -8,6 +7,8 @@ import { palette } from "@/constants/theme";
 import type { StoredPhoto } from "@/lib/model/draft";
 import { fitPhoto, type Size } from "@/lib/model/geometry";
 import { loadPhotoAddress, photoAddress } from "@/lib/photo/display";
+
+import { Photo } from "./Photo";
 
 const ROOM_FOR_WORDS = 80;
 
@@ -25,21 +26,7 @@ export function StoredPhotoView({ photo, area }: StoredPhotoViewProps): ReactEle
 
   return (
     <View style={[styles.area, area, uri === null && styles.missing]}>
-      {uri && (
-        <Image
-          source={{ uri }}
-          // In a browser only a placeholder is there in the first frame.
-          placeholder={Platform.OS === "web" ? { uri } : undefined}
-          accessibilityLabel=""
-          contentFit="cover"
-          // The file is on the device already; a second copy on disk would outlive its deletion.
-          cachePolicy="memory"
-          loading="eager"
-          draggable={false}
-          onError={() => setUri(null)}
-          style={fitPhoto(photo, area)}
-        />
-      )}
+      {uri && <Photo uri={uri} size={fitPhoto(photo, area)} onError={() => setUri(null)} />}
       {uri === null && <Glyph name="image-outline" size={30} color={palette.muted} />}
       {uri === null && area.width > ROOM_FOR_WORDS && (
         <Words variant="caption" maxFontSizeMultiplier={1} style={styles.words}>

@@ -1,8 +1,5 @@
 import type { ViewProps } from "react-native";
 
-/** Only browsers follow a touch with a click. */
-export const WITHOUT_CLICK: ViewProps = {};
-
 /** Lets a screen reader activate a view that has no Pressable, which would also fire on touches. */
 export function activatedBy(action: () => void): ViewProps {
   return {

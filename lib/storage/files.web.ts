@@ -18,6 +18,12 @@ function put(path: string, content: string | Blob): Promise<void> {
   });
 }
 
+export async function storedBlob(path: string): Promise<Blob> {
+  const blob = await get<Blob>(path, store);
+  if (!blob) throw new Error(`${path} is missing`);
+  return blob;
+}
+
 export const files: Files = {
   list: (folder) =>
     store("readonly", async (table) =>
@@ -44,12 +50,7 @@ export const files: Files = {
   exists: (path) =>
     store("readonly", async (table) => (await promisifyRequest(table.count(path))) > 0),
 
-  async open(path) {
-    const blob = await get<Blob>(path, store);
-    if (!blob) throw new Error(`${path} is missing`);
-    return blobUri(blob);
-  },
-
+  open: async (path) => blobUri(await storedBlob(path)),
   close: releaseBlob,
 
   async digest(uri) {

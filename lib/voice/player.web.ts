@@ -1,5 +1,5 @@
 import { blobAt } from "@/lib/storage/blobs.web";
-import { files } from "@/lib/storage/files";
+import { storedBlob } from "@/lib/storage/files.web";
 
 import type { Player } from "./player.types";
 
@@ -16,13 +16,8 @@ function output(): AudioContext {
   return (shared = context);
 }
 
-async function decode(uri: string): Promise<AudioBuffer> {
-  return output().decodeAudioData(await (await blobAt(uri)).arrayBuffer());
-}
-
-async function decodeStored(path: string): Promise<AudioBuffer> {
-  const uri = await files.open(path);
-  return decode(uri).finally(() => files.close(uri));
+async function decode(file: Promise<Blob>): Promise<AudioBuffer> {
+  return output().decodeAudioData(await (await file).arrayBuffer());
 }
 
 export function createPlayer(): Player {
@@ -33,7 +28,7 @@ export function createPlayer(): Player {
   return {
     load(path) {
       ready = null;
-      const attempt = decodeStored(path).catch(() => null);
+      const attempt = decode(storedBlob(path)).catch(() => null);
       loading = attempt;
       void attempt.then((buffer) => loading === attempt && (ready = buffer));
     },
@@ -61,7 +56,7 @@ export function createPlayer(): Player {
 }
 
 export function canPlay(uri: string): Promise<boolean> {
-  return decode(uri).then(
+  return decode(blobAt(uri)).then(
     () => true,
     () => false,
   );

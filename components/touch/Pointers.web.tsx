@@ -1,0 +1,48 @@
+import { cloneElement, type PointerEvent, type ReactElement, type TouchEvent } from "react";
+import { StyleSheet, type ViewProps, type ViewStyle } from "react-native";
+
+import type { PointerPhase, PointersProps } from "./Pointers.types";
+
+export { View as PointersRoot } from "react-native";
+
+const refuse = (event: Pick<Event, "cancelable" | "preventDefault">): void =>
+  void (event.cancelable && event.preventDefault());
+
+/** A touch acts before the browser's click, which would then hit whatever has appeared there. */
+function withholdClick({ target }: TouchEvent): void {
+  // On the element itself, since it may have left the page by the time the touch ends.
+  target.addEventListener("touchend", refuse, { once: true });
+}
+
+/** Uses the browser's own pointer events, so that launch need not load the gesture libraries. */
+export function Pointers({ report, scrollable, children }: PointersProps): ReactElement {
+  const forward = (phase: PointerPhase) => (event: PointerEvent) => {
+    const { currentTarget: view, pointerId: id, clientX, clientY } = event;
+    if (phase === "down" && event.button === 0) view.setPointerCapture(id);
+    if (!view.hasPointerCapture(id)) return;
+    const { left, top } = view.getBoundingClientRect();
+    const pointer = {
+      id,
+      x: clientX - left,
+      y: clientY - top,
+      absoluteX: clientX,
+      absoluteY: clientY,
+    };
+    report(phase, [pointer], Date.now() - (performance.now() - event.timeStamp));
+  };
+  const listeners = {
+    onPointerDown: forward("down"),
+    onPointerMove: forward("move"),
+    onPointerUp: forward("up"),
+    onPointerCancel: forward("cancel"),
+    onTouchStart: withholdClick,
+    onContextMenu: refuse,
+  } as unknown as ViewProps;
+  const style = [children.props.style, scrollable ? styles.scrollable : styles.fixed];
+  return cloneElement(children, { ...listeners, style });
+}
+
+const styles = StyleSheet.create({
+  fixed: { touchAction: "none" } as ViewStyle,
+  scrollable: { touchAction: "manipulation" } as ViewStyle,
+});
