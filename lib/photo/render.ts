@@ -6,16 +6,14 @@ import {
 } from "expo-image-manipulator";
 
 import { PHOTO_QUALITY } from "@/constants/limits";
-import { cutRect, decodeEdge } from "@/lib/model/framing";
+import { cutRect } from "@/lib/model/framing";
 import { shrunkTo } from "@/lib/model/geometry";
 import { files, writeScratch } from "@/lib/storage/files";
 
 import type { RenderedPhoto, RenderJob } from "./render.types";
 
-const USUAL_SHAPE = { width: 4, height: 3 };
-
 export async function renderPhoto(job: RenderJob): Promise<RenderedPhoto> {
-  const { uri, info, framing, longEdge, signal } = job;
+  const { uri, info, framing, longEdge, decodeEdge: edge, signal } = job;
   const nativeObjects: { release(): void }[] = [];
   const scratchFiles: string[] = [];
 
@@ -41,7 +39,6 @@ export async function renderPhoto(job: RenderJob): Promise<RenderedPhoto> {
   }
 
   try {
-    const edge = framing ? decodeEdge(framing, info.size ?? USUAL_SHAPE) : longEdge;
     let image = await render(ImageManipulator.manipulate(uri, { maxWidth: edge, maxHeight: edge }));
     if (framing) {
       const { x, y, ...cut } = cutRect(framing, image);

@@ -1,10 +1,12 @@
 import { PHOTO_LONG_EDGE } from "@/constants/limits";
-import type { Framing } from "@/lib/model/framing";
+import { decodeEdge, type Framing } from "@/lib/model/framing";
 import { isDiskFull, Problem } from "@/lib/model/problem";
 
 import { inspectPhoto, undecodable } from "./inspect";
 import { renderPhoto } from "./render";
 import type { RenderedPhoto } from "./render.types";
+
+const USUAL_SHAPE = { width: 4, height: 3 };
 
 /** Makes the JPEG to store from a camera or library file, or says why it cannot. */
 export async function shrinkPhoto(
@@ -14,8 +16,9 @@ export async function shrinkPhoto(
   longEdge: number = PHOTO_LONG_EDGE,
 ): Promise<RenderedPhoto> {
   const info = await inspectPhoto(uri);
+  const edge = framing ? decodeEdge(framing, info.size ?? USUAL_SHAPE) : longEdge;
   try {
-    return await renderPhoto({ uri, info, framing, longEdge, signal });
+    return await renderPhoto({ uri, info, framing, longEdge, decodeEdge: edge, signal });
   } catch (error) {
     throw error instanceof Problem || isDiskFull(error) ? error : undecodable(info);
   }
