@@ -86,8 +86,8 @@ function speakNextEntry(): void {
   say(next.voice, (ending) => {
     useSpeech.setState({ entry: null });
     if (ending === "stopped") return;
-    if (unspoken().length > 0) gap = setTimeout(speakNextEntry, QUEUE_GAP_MS);
-    else stopSpeaking();
+    if (ending === "interrupted" || unspoken().length === 0) stopSpeaking();
+    else gap = setTimeout(speakNextEntry, QUEUE_GAP_MS);
   });
   useSpeech.setState({ entry: next.key, queuePlaying: true });
   spokenKeys.add(next.key);

@@ -37,16 +37,18 @@ export function createPlayer(): Player {
       const playback: typeof current = {};
       const start = (buffer: AudioBuffer | null): void => {
         if (current !== playback) return;
-        if (!buffer) return onEnd(false);
+        if (!buffer) return onEnd("failed");
         playback.source = new AudioBufferSourceNode(output(), { buffer });
         playback.source.connect(output().destination);
-        playback.source.onended = () => current === playback && onEnd(true);
+        playback.source.onended = () => current === playback && onEnd("finished");
         playback.source.start();
       };
       current = playback;
       if (ready) start(ready);
       else void loading.then(start);
     },
+
+    isHeldUp: () => output().state !== "running",
 
     stop() {
       current?.source?.stop();

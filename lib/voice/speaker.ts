@@ -1,7 +1,7 @@
 import type { Voice } from "@/lib/model/draft";
 
 import { createPlayer } from "./player";
-import type { Player } from "./player.types";
+import type { PlayEnding, Player } from "./player.types";
 
 /** A finish event can go missing, so a message is taken as over this long after it should be. */
 const WATCHDOG_MS = 1500;
@@ -45,18 +45,21 @@ export function hush(): void {
   onEnd();
 }
 
-export type Ending = "finished" | "failed" | "stopped";
+export type Ending = PlayEnding | "stopped";
 
 /** Starts at once, in place of whatever is speaking. `onEnd` always comes, once. */
 export function say(voice: Voice, onEnd: (ending: Ending) => void): void {
   hush();
   let ending: Ending = "stopped";
-  const finish = (heard: boolean): void => {
-    ending = heard ? "finished" : "failed";
+  const finish = (how: PlayEnding): void => {
+    ending = how;
     hush();
   };
   const slot = slotFor(voice.path);
-  const watchdog = setTimeout(() => finish(true), voice.durationMs + WATCHDOG_MS);
+  const watchdog = setTimeout(
+    () => finish(slot.player.isHeldUp() ? "interrupted" : "finished"),
+    voice.durationMs + WATCHDOG_MS,
+  );
   speaking = { slot, watchdog, onEnd: () => onEnd(ending) };
   slot.player.play(finish);
 }

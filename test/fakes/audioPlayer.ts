@@ -3,11 +3,15 @@ import { Platform } from "react-native";
 import { Emitter } from "./emitter";
 import { phone } from "./phone";
 
+const onIOS = Platform.OS === "ios";
+/** A player's clock can stop a little short of the clip's length. */
+const SHORTFALL_MS = 20;
+
 function clipAt(uri) {
   try {
     return JSON.parse(Buffer.from(phone().disk.get(uri)).toString());
   } catch {
-    return null;
+    return phone().clips.get(uri) ?? null;
   }
 }
 
@@ -16,7 +20,9 @@ export class AudioPlayer extends Emitter {
   playing = false;
   atEnd = false;
   wantsToPlay = false;
+  muted = false;
   error = null;
+  positionMs = 0;
 
   constructor(source) {
     super();
@@ -26,7 +32,16 @@ export class AudioPlayer extends Emitter {
   }
   get currentStatus() {
     const { playing, error, clip } = this;
-    return { playing, error, isLoaded: Boolean(clip), didJustFinish: false };
+    return {
+      playing,
+      error,
+      isLoaded: Boolean(clip),
+      isBuffering: false,
+      didJustFinish: false,
+      playbackState: onIOS ? "readyToPlay" : this.atEnd ? "ended" : "ready",
+      currentTime: (playing ? Date.now() - this.zeroAt : this.positionMs) / 1000,
+      duration: (clip?.durationMs ?? 0) / 1000,
+    };
   }
   replace({ uri }) {
     const { wantsToPlay } = this;
@@ -34,33 +49,41 @@ export class AudioPlayer extends Emitter {
     this.clip = clipAt(uri);
     this.error = this.clip ? null : "The clip could not be loaded";
     this.atEnd = false;
+    this.positionMs = 0;
     this.emit(this.currentStatus);
     if (wantsToPlay) this.play();
   }
   play() {
     this.wantsToPlay = true;
-    if (!this.clip || this.atEnd || this.playing) return;
+    if (!this.clip || this.atEnd || this.playing || phone().audio.inCall) return;
     this.playing = true;
+    this.zeroAt = Date.now() - this.positionMs;
     const { allowsRecording } = phone().audio.mode;
-    phone().heard.push({ ...this.clip, at: Date.now(), allowsRecording });
+    if (!this.muted) phone().heard.push({ ...this.clip, at: Date.now(), allowsRecording });
     this.emit(this.currentStatus);
-    this.ending = setTimeout(() => this.finish(), this.clip.durationMs);
+    this.ending = setTimeout(() => this.finish(), this.clip.durationMs - this.positionMs);
   }
   finish() {
     this.playing = false;
     this.atEnd = true;
-    this.wantsToPlay = Platform.OS === "android";
-    if (phone().audio.finishEvents) this.emit({ ...this.currentStatus, didJustFinish: true });
+    this.positionMs = this.clip.durationMs - SHORTFALL_MS;
+    this.wantsToPlay = !onIOS;
+    if (!phone().audio.finishEvents) return;
+    // A periodic update can get in first, and it looks like a pause.
+    this.emit(this.currentStatus);
+    this.emit({ ...this.currentStatus, didJustFinish: true });
   }
-  pause() {
+  pause({ reported = true } = {}) {
     clearTimeout(this.ending);
     this.wantsToPlay = false;
     if (!this.playing) return;
     this.playing = false;
-    this.emit(this.currentStatus);
+    this.positionMs = Date.now() - this.zeroAt;
+    if (reported) this.emit(this.currentStatus);
   }
   async seekTo() {
     this.atEnd = false;
+    this.positionMs = 0;
     if (this.wantsToPlay) this.play();
   }
   release() {

@@ -15,9 +15,16 @@ export function newPhone() {
     running: newProcess(),
     /** Each clip that began to sound: what it says, when, and in which audio mode. */
     heard: [],
-    audio: { mode: {}, finishEvents: true },
+    audio: { mode: {}, finishEvents: true, inCall: false },
+    /** Stands in for the sound of real recordings, by URI. */
+    clips: new Map(),
+    /** `allowed` is null for the microphone or the camera until its prompt has been answered. */
     microphone: { allowed: true, says: "hello", startMs: 0, fault: null, formats: [] },
-    camera: { allowed: true, fault: null, sees: null },
+    camera: { allowed: true, fault: null, sees: null, shots: [] },
+    /** How to answer each permission prompt that has been shown. */
+    prompts: [],
+    /** False before Android 9. */
+    readsHeic: true,
     picker: { answer: async () => null, orphan: null },
     /** The size of every image that was decoded from a file. */
     decoded: [],
@@ -50,4 +57,12 @@ export const phone = () => globalThis.currentPhone;
 /** One change to storage, which a stopped app never makes. */
 export function step(device = phone()) {
   if (device.stepsLeft-- <= 0) throw new Error("The app was stopped");
+}
+
+/** Has the tests wait for work that takes real time. */
+export function onThread(promise) {
+  const { work } = phone().running;
+  const done = promise.catch(() => {}).then(() => work.delete(done));
+  work.add(done);
+  return promise;
 }

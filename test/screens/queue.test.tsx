@@ -1,5 +1,8 @@
+import { Platform } from "react-native";
+
 import { happen, launch, screen, setAppState, wait } from "../app";
 import { CLIP_MS, heard, inside, sounding, storePictures } from "../board";
+import { interruptSound } from "../fakes/interruption";
 import { phone } from "../fakes/phone";
 import { button, press, tap, unlock } from "../hands";
 
@@ -85,11 +88,30 @@ it("stops on leaving the app, and does not go on after coming back", async () =>
   expect(button("Play queue")).toBeEnabled();
 });
 
-it("is not left playing by a call that pauses its clip", async () => {
-  await queue("want", "juice");
+it.each([
+  ["reports the pause", true, 50],
+  ["reports nothing", false, 2 * STEP_MS],
+])("ends the sentence at an interruption, if the player %s", async (_, reported, lastsMs) => {
+  await queue("want", "juice", "want", "juice");
   await tap("Play queue");
-  await happen(() => phone().running.players.forEach((player) => player.pause()), 3 * STEP_MS);
+  let endInterruption;
+  await happen(() => (endInterruption = interruptSound({ reported })), lastsMs);
   expect(highlighted()).toBe(-1);
-  await tap("Play queue");
-  expect(sounding()).toEqual(["want"]);
+  await happen(endInterruption, 5 * STEP_MS);
+  expect(heard()).toEqual(["want"]);
+
+  await tap("Play queue", { thenMs: 2 * STEP_MS - 100 });
+  expect(heard()).toEqual(["want", "want", "juice"]);
 });
+
+if (Platform.OS === "ios") {
+  it("ends the sentence at a call that comes between two clips", async () => {
+    await queue("want", "juice", "want", "juice");
+    await tap("Play queue", { thenMs: CLIP_MS + 200 });
+    let endCall;
+    await happen(() => (endCall = interruptSound()), 2 * STEP_MS);
+    await happen(endCall, 5 * STEP_MS);
+    expect(heard()).toEqual(["want"]);
+    expect(button("Play queue")).toBeEnabled();
+  });
+}
