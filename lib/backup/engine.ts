@@ -22,12 +22,21 @@ export class BackupEngine {
   private lastError: string | null = null;
   private newAccount: string | null = null;
   private mediaChecked = false;
+  private restoringSettings = false;
 
   constructor(
     host: BackupHost,
     private readonly state: SavedState,
   ) {
-    this.host = { ...host, store: withTimeouts(host.store) };
+    const applySettings: BackupHost["applySettings"] = (settings) => {
+      this.restoringSettings = true;
+      try {
+        host.applySettings(settings);
+      } finally {
+        this.restoringSettings = false;
+      }
+    };
+    this.host = { ...host, applySettings, store: withTimeouts(host.store) };
     const seen = new WeakSet(host.library.records.values());
     this.memory = { seen, fetched: new Map(), slow: new Set() };
     this.show();
@@ -43,6 +52,8 @@ export class BackupEngine {
   }
 
   noteSettings(): void {
+    // A stamp stored ahead of the restored settings would, after a stop, pass the defaults as chosen.
+    if (this.restoringSettings) return;
     const stamp = stampDigits(this.host.now());
     const last = this.state.settingsStamp ?? "0";
     this.state.settingsStamp = stamp > last ? stamp : String(BigInt(last) + 1n).padStart(17, "0");
