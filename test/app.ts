@@ -42,6 +42,14 @@ export async function fire(element, event, ...details) {
 export const setAppState = (state) =>
   happen(() => [...phone().running.appStateListeners].forEach((listener) => listener(state)));
 
+/** Turns the phone on its side, or back. */
+export function rotate(ms) {
+  const { Dimensions } = require("react-native");
+  const { width, height } = Dimensions.get("window");
+  const turned = { ...SCREEN, width: height, height: width };
+  return happen(() => Dimensions.set({ window: turned, screen: turned }), ms);
+}
+
 /** Ends the app as the system does: what it had not stored by now is lost. */
 async function quit() {
   if (!library) return;

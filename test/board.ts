@@ -1,5 +1,8 @@
 // Fills the pretend phone before a launch, and reads what the app shows, says and leaves on it.
+import { randomUUID } from "node:crypto";
+
 import { encodeRecord } from "@/lib/model/records";
+import { firstStamps } from "@/lib/model/stamps";
 
 import { screen } from "./app";
 import { placeFile } from "./fakes/fileSystem";
@@ -18,12 +21,13 @@ function storeMedia(text, extension) {
 }
 
 /** Stores a picture for each label, which says that label unless it is one of `silent`. */
-export function storePictures(labels, { silent = [] } = {}) {
+export function storePictures(labels, { silent = [], categoryIds = [] } = {}) {
   return labels.map((label, index) => {
     const clip = JSON.stringify({ says: label, durationMs: CLIP_MS });
     const item = anItem({
       label,
       order: index * 1000,
+      categoryIds,
       photoPath: storeMedia(label, "jpg"),
       photoHash: sha256(label),
       ...(!silent.includes(label) && {
@@ -36,6 +40,13 @@ export function storePictures(labels, { silent = [] } = {}) {
   });
 }
 
+export function storeCategory(name) {
+  const look = { name, color: "#1F5FD6", icon: "home" };
+  const category = { kind: "category", id: randomUUID(), order: 0, ...firstStamps(0), ...look };
+  store(`records/${category.id}.1.json`, encodeRecord(category));
+  return category;
+}
+
 export const numbered = (count) => Array.from({ length: count }, (_, index) => `word ${index + 1}`);
 
 export function filesUnder(folder) {
@@ -45,6 +56,10 @@ export function filesUnder(folder) {
 }
 
 export const storedFiles = (folder) => filesUnder(`${phone().documents}${folder}/`);
+
+/** The bytes of every record, photo and recording, by URI. */
+export const storedBoard = () =>
+  new Map(["records", "media"].flatMap(storedFiles).map((uri) => [uri, phone().disk.get(uri)]));
 
 export const storedRecords = () =>
   storedFiles("records").map((uri) => JSON.parse(Buffer.from(phone().disk.get(uri)).toString()));

@@ -1,7 +1,7 @@
 // What people do to the running app, through the names that a screen reader speaks.
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
-import { fire, happen, screen, wait } from "./app";
+import { fire, happen, screen, setAppState, wait } from "./app";
 import { phone } from "./fakes/phone";
 import { aPhoto } from "./photos";
 
@@ -72,6 +72,23 @@ export async function openCamera(photo) {
   phone().camera.sees = photo ?? (await aPhoto());
   await press("Take photo");
   await wait();
+}
+
+/** Spreads two fingers on the viewfinder, by each of these factors in turn. */
+export async function pinch(...factors) {
+  let surface = screen.getByTestId("camera-feed");
+  while (!surface.props.pinchCallbacks) surface = surface.parent;
+  for (const scaleChange of factors) {
+    await happen(() => surface.props.pinchCallbacks.onUpdate({ scaleChange }));
+  }
+}
+
+/** Answers the system's open permission prompt, which on Android counts as leaving the app. */
+export async function answerPrompt(allowed) {
+  await setAppState(Platform.OS === "android" ? "background" : "inactive");
+  await wait(20_000);
+  await happen(() => phone().prompts.at(-1)(allowed), 0);
+  await setAppState("active");
 }
 
 export async function shootAndAccept(photo) {

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { AudioPlayer } from "./audioPlayer";
 import { AudioRecorder } from "./audioRecorder";
+import { getPermission, requestPermission } from "./permission";
 import { phone } from "./phone";
 
 export const AudioModule = { AudioRecorder };
@@ -18,9 +19,5 @@ export async function setAudioModeAsync(mode) {
   phone().audio.mode = mode;
 }
 
-export async function getRecordingPermissionsAsync() {
-  const { allowed } = phone().microphone;
-  return { granted: allowed, canAskAgain: allowed };
-}
-
-export const requestRecordingPermissionsAsync = () => getRecordingPermissionsAsync();
+export const getRecordingPermissionsAsync = () => getPermission("microphone");
+export const requestRecordingPermissionsAsync = () => requestPermission("microphone");

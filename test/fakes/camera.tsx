@@ -3,27 +3,30 @@ import { randomUUID } from "node:crypto";
 
 import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { Platform, View } from "react-native";
+import sharp from "sharp";
 
 import { placeFile } from "./fileSystem";
-import { phone } from "./phone";
-
-const permission = async () => ({ granted: phone().camera.allowed });
+import { getPermission, requestPermission } from "./permission";
+import { onThread, phone } from "./phone";
 
 export const Camera = {
-  getCameraPermissionsAsync: permission,
-  requestCameraPermissionsAsync: permission,
+  getCameraPermissionsAsync: () => getPermission("camera"),
+  requestCameraPermissionsAsync: () => requestPermission("camera"),
 };
 
-async function takePictureAsync() {
-  const { fault, sees } = phone().camera;
+async function takePicture({ facing, flash, mirror }) {
+  const { fault, sees, shots } = phone().camera;
   if (fault === "captureHangs") return new Promise(() => {});
   if (fault === "captureEmpty") return undefined;
-  return { uri: placeFile(`${phone().cache}Camera/${randomUUID()}.jpg`, sees) };
+  shots.push({ facing, flash });
+  // The front viewfinder is always a mirror, but its photo only on request.
+  const bytes = facing === "front" && mirror ? await onThread(sharp(sees).flop().toBuffer()) : sees;
+  return { uri: placeFile(`${phone().cache}Camera/${randomUUID()}.jpg`, bytes) };
 }
 
-export function CameraView({ ref, onCameraReady, onMountError }) {
+export function CameraView({ ref, onCameraReady, onMountError, ...settings }) {
   useImperativeHandle(ref, () => ({
-    takePictureAsync,
+    takePictureAsync: () => takePicture(settings),
     getAvailableLensesAsync: async () => (phone().camera.fault === "absent" ? [] : ["wide"]),
   }));
 

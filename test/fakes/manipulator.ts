@@ -5,16 +5,9 @@ import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 
 import { placeFile } from "./fileSystem";
-import { phone } from "./phone";
+import { onThread, phone } from "./phone";
 
 export const SaveFormat = { JPEG: "jpeg", PNG: "png" };
-
-function onThread(promise) {
-  const { work } = phone().running;
-  const done = promise.catch(() => {}).then(() => work.delete(done));
-  work.add(done);
-  return promise;
-}
 
 const pixelsOf = (pipeline) => onThread(pipeline.raw().toBuffer({ resolveWithObject: true }));
 
@@ -50,8 +43,21 @@ class ImageRef extends NativeObject {
   }
 }
 
+/** sharp comes without a decoder for HEIC. */
+async function openHeic(bytes) {
+  if (!phone().readsHeic) throw new Error("Could not load the image");
+  const { HeifDecoder } = require("libheif-js");
+  const [image] = new HeifDecoder().decode(bytes);
+  const info = { width: image.get_width(), height: image.get_height(), channels: 4 };
+  const blank = { ...info, data: Buffer.alloc(info.width * info.height * 4) };
+  const { data } = await new Promise((resolve) => image.display(blank, resolve));
+  return pipelineOf({ data, info });
+}
+
 async function decode(uri, { maxWidth, maxHeight } = {}) {
-  const image = sharp(Buffer.from(phone().disk.get(uri))).autoOrient();
+  const bytes = Buffer.from(phone().disk.get(uri));
+  const isHeic = bytes.toString("latin1", 4, 12) === "ftypheic";
+  const image = isHeic ? await openHeic(bytes) : sharp(bytes).autoOrient();
   if (maxWidth) image.resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true });
   const pixels = await pixelsOf(image);
   phone().decoded.push({ width: pixels.info.width, height: pixels.info.height });

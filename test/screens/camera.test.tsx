@@ -1,8 +1,18 @@
-import { launch, screen, setAppState, wait } from "../app";
+import { StyleSheet } from "react-native";
+
+import { launch, rotate, screen, setAppState, wait } from "../app";
 import { filesUnder, lookAtPhotoIn } from "../board";
 import { phone } from "../fakes/phone";
-import { button, choosePhoto, openCamera, press, shootAndAccept } from "../hands";
-import { blocks } from "../photos";
+import {
+  answerPrompt,
+  button,
+  choosePhoto,
+  openCamera,
+  pinch,
+  press,
+  shootAndAccept,
+} from "../hands";
+import { blocks, QUARTERS } from "../photos";
 
 const PREVIEW = "Photo preview";
 
@@ -42,6 +52,79 @@ it("drops a retaken photo, and stores the next one as it was rotated", async () 
   await press("Rotate");
   await press("Use photo");
   expect((await lookAtPhotoIn(PREVIEW)).corners[0]).toEqual(["blue", "red"]);
+});
+
+it("fires the flash once it is on, and stores the front camera's photo as its mirror showed it", async () => {
+  await openCamera();
+  for (const change of ["Flash", "Flip camera"]) {
+    await press("Shutter");
+    await press("Retake");
+    await press(change);
+  }
+  await press("Shutter");
+  await press("Use photo");
+  expect(phone().camera.shots).toEqual([
+    { facing: "back", flash: "off" },
+    { facing: "back", flash: "on" },
+    { facing: "front", flash: "screen" },
+  ]);
+  expect((await lookAtPhotoIn(PREVIEW)).corners[0]).toEqual(["green", "red"]);
+});
+
+it("stores the middle that a pinch left in the viewfinder, and zooms no further than 3 times", async () => {
+  const edge = Array(6).fill("black");
+  const middle = QUARTERS.map((pair) => ["black", "black", ...pair, "black", "black"]);
+  await openCamera(
+    await blocks([edge, edge, ...middle, edge, edge], 1200, 1200)
+      .jpeg()
+      .toBuffer(),
+  );
+  await pinch(1.5, 1.5, 1.5);
+  expect(screen.getByText("3.0×")).toBeOnTheScreen();
+  await press("Shutter");
+  await press("Use photo");
+  expect(await lookAtPhotoIn(PREVIEW)).toMatchObject({
+    width: 400,
+    height: 400,
+    corners: QUARTERS,
+  });
+});
+
+it("keeps its square, its running camera and its zoom when the phone is turned", async () => {
+  await openCamera();
+  const feed = screen.getByTestId("camera-feed");
+  await pinch(2);
+  await rotate();
+  const square = screen.getByTestId("square");
+  expect(StyleSheet.flatten(square.parent.props.style).flexDirection).toBe("row");
+  expect(StyleSheet.flatten(square.props.style)).toMatchObject({ width: 390, height: 390 });
+  expect(screen.getByTestId("camera-feed") === feed).toBe(true);
+  await press("Shutter");
+  await rotate();
+  await press("Use photo");
+  expect(await lookAtPhotoIn(PREVIEW)).toMatchObject({
+    width: 150,
+    height: 150,
+    corners: QUARTERS,
+  });
+});
+
+it("waits for the first permission prompt, and starts once it is accepted", async () => {
+  phone().camera.allowed = null;
+  await openCamera();
+  expect(screen.queryByTestId("camera-feed")).toBeNull();
+  expect(screen.queryByText("The camera is not allowed")).toBeNull();
+  await answerPrompt(true);
+  expect(button("Shutter")).toBeEnabled();
+});
+
+it("explains a refusal at the first permission prompt, and stays in Edit mode", async () => {
+  phone().camera.allowed = null;
+  await openCamera();
+  await answerPrompt(false);
+  expect(screen.getByText("The camera is not allowed")).toBeOnTheScreen();
+  await choosePhoto();
+  expect((await lookAtPhotoIn(PREVIEW)).width).toBe(400);
 });
 
 it("explains a denied camera, and starts once it is allowed in Settings", async () => {

@@ -3,20 +3,29 @@ import { heard, photoIn, storedFiles, storePictures, tiles } from "../board";
 import { phone } from "../fakes/phone";
 import { choosePhoto, press, record, shootAndAccept, tap, unlock } from "../hands";
 
-it("loads the rest around a damaged record, tells only the caregiver, and deletes nothing", async () => {
-  storePictures(["yes", "no"]);
-  const [damaged] = storedFiles("records");
-  phone().disk.set(damaged, phone().disk.get(damaged).slice(0, 40));
-  await launch();
-  await wait(5000);
-  expect(tiles()).toEqual(["no"]);
-  expect(screen.queryByRole("alert")).toBeNull();
+it.each([
+  ["damaged", (text) => text.slice(0, 40), /is damaged/],
+  ["newer", (text) => text.replace('"format":1', '"format":2'), /newer Picture Board. Update/],
+])(
+  "speaks the rest around a %s record, tells only the caregiver, and deletes nothing",
+  async (_, spoil, message) => {
+    storePictures(["yes", "no"]);
+    const [uri] = storedFiles("records");
+    const spoiled = Buffer.from(spoil(Buffer.from(phone().disk.get(uri)).toString()));
+    phone().disk.set(uri, spoiled);
+    await launch();
+    await wait(5000);
+    expect(tiles()).toEqual(["no"]);
+    await tap("no");
+    expect(heard()).toEqual(["no"]);
+    expect(screen.queryByRole("alert")).toBeNull();
 
-  await unlock();
-  expect(screen.getByRole("alert", { name: /is damaged/ })).toBeOnTheScreen();
-  expect(phone().disk.get(damaged)).toHaveLength(40);
-  expect(storedFiles("media")).toHaveLength(4);
-});
+    await unlock();
+    expect(screen.getByRole("alert", { name: message })).toBeOnTheScreen();
+    expect(phone().disk.get(uri)).toBe(spoiled);
+    expect(storedFiles("media")).toHaveLength(4);
+  },
+);
 
 it("marks a missing photo, and still speaks", async () => {
   const [item] = storePictures(["yes"]);

@@ -1,3 +1,7 @@
+import { readFileSync } from "node:fs";
+
+import sharp from "sharp";
+
 import { happen, launch, screen, setAppState } from "../app";
 import { filesUnder, heard, lookAtPhotoIn, photoIn } from "../board";
 import { phone } from "../fakes/phone";
@@ -80,6 +84,23 @@ it("stores every EXIF orientation upright, unmirrored and without its metadata",
       hasExif: false,
     });
   }
+});
+
+it("stores a HEIC as a JPEG, and names the format on a phone that cannot read it", async () => {
+  const heic = readFileSync("e2e/fixtures/card.heic");
+  phone().readsHeic = false;
+  await choosePhoto(heic);
+  expect(alert(/HEIC photo is damaged, or this device cannot read it/)).toBeOnTheScreen();
+
+  phone().readsHeic = true;
+  await choosePhoto(heic);
+  expect(await lookAtPhotoIn(PREVIEW)).toMatchObject({ format: "jpeg", width: 320, height: 240 });
+  const topRight = await sharp(Buffer.from(photoIn(PREVIEW)))
+    .extract({ left: 280, top: 30, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+  [200, 50, 180].forEach((level, at) => expect(Math.abs(topRight[at] - level)).toBeLessThan(20));
+  expectNothingLeftOver();
 });
 
 it("puts black line art from a transparent PNG on white", async () => {

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { fire, happen, launch, screen, setAppState, wait } from "../app";
 import { filesUnder, heard, storedFiles, storedRecords } from "../board";
 import { phone } from "../fakes/phone";
-import { button, choosePhoto, press, record, startRecording, unlock } from "../hands";
+import { answerPrompt, button, choosePhoto, press, record, startRecording, unlock } from "../hands";
 
 const alert = (name) => screen.getByRole("alert", { name });
 
@@ -122,6 +122,16 @@ it("ends the take on leaving the app, and offers it once the gate is passed agai
   await press("Continue editing");
   await press("Play recording");
   expect(phone().heard).toMatchObject([{ says: "before leaving", durationMs: 2000 }]);
+});
+
+it("records once the first permission prompt is accepted, still in Edit mode", async () => {
+  phone().microphone.allowed = null;
+  await startRecording("first words");
+  await answerPrompt(true);
+  await wait(1000);
+  await press("Stop recording");
+  await press("Play recording");
+  expect(heard()).toEqual(["first words"]);
 });
 
 it("disables Record while the microphone is denied, until it is allowed in Settings", async () => {
