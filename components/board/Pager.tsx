@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import PagerView from "react-native-pager-view";
+import PagerView, { type PagerViewOnPageSelectedEvent } from "react-native-pager-view";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { PagerProps } from "./Pager.types";
@@ -23,9 +23,20 @@ function FixedPager({ page, pageCount, renderPage }: PagerProps): ReactElement {
     else if (distance > 0) pager.current?.setPageWithoutAnimation(page);
   }, [page, reducedMotion]);
 
+  /** Android drops a command that comes before its pages do, and touches would then miss. */
+  function keepInStep({ nativeEvent }: PagerViewOnPageSelectedEvent): void {
+    if (nativeEvent.position !== page) pager.current?.setPageWithoutAnimation(page);
+  }
+
   return (
     // The touch tracker turns the pages; the pager's own dragging would swallow shaky taps.
-    <PagerView ref={pager} initialPage={initialPage} scrollEnabled={false} style={styles.pager}>
+    <PagerView
+      ref={pager}
+      initialPage={initialPage}
+      scrollEnabled={false}
+      onPageSelected={keepInStep}
+      style={styles.pager}
+    >
       {Array.from({ length: pageCount }, (_, index) => (
         <View key={index} collapsable={false} aria-hidden={index !== page}>
           {Math.abs(index - page) <= 1 && renderPage(index)}
