@@ -1,21 +1,9 @@
 import sharp from "sharp";
 
 import { alert, button, chooseFile, expect, record, sounds, test } from "./support/app";
+import { centreOf, fingersOn } from "./support/fingers";
+import { cardFile, openNewPicture } from "./support/photos";
 import { boardFiles, numbered, openWith, storedFiles } from "./support/storage";
-
-async function largePhoto() {
-  const create = { width: 3000, height: 2000, channels: 3, background: "teal" };
-  return {
-    name: "a.jpg",
-    mimeType: "image/jpeg",
-    buffer: await sharp({ create }).jpeg().toBuffer(),
-  };
-}
-
-async function openEditor(page) {
-  await page.goto("/");
-  await button(page, "Add first picture").click();
-}
 
 test("the first launch is empty and offers two ways to start", async ({ page }) => {
   await page.goto("/");
@@ -28,7 +16,7 @@ test("the first launch is empty and offers two ways to start", async ({ page }) 
 });
 
 test("a photo and 3 s of sound make a tile that speaks after a restart", async ({ page }) => {
-  await openEditor(page);
+  await openNewPicture(page);
   await button(page, "Take photo").click();
   await button(page, "Shutter").click();
   await button(page, "Use photo").click();
@@ -47,14 +35,14 @@ test("a photo and 3 s of sound make a tile that speaks after a restart", async (
 });
 
 test("a library photo is stored with a long edge of 1024 px", async ({ page }) => {
-  await openEditor(page);
-  await chooseFile(page, await largePhoto());
+  await openNewPicture(page);
+  await chooseFile(page, await cardFile(3000, 2000));
   await button(page, "Save").click();
   await expect(button(page, "picture").locator("img")).toHaveJSProperty("naturalWidth", 1024);
 });
 
 test("recording stops by itself at 0:30", async ({ page }) => {
-  await openEditor(page);
+  await openNewPicture(page);
   await button(page, "Record").click();
   await expect(button(page, "Play recording")).toBeVisible({ timeout: 45_000 });
   await expect(page.getByRole("timer")).toHaveText("0:30");
@@ -63,7 +51,7 @@ test("recording stops by itself at 0:30", async ({ page }) => {
 test("holding records until the finger lifts, and the take can be heard and deleted", async ({
   page,
 }) => {
-  await openEditor(page);
+  await openNewPicture(page);
   await button(page, "Record").hover();
   await page.mouse.down();
   await expect(page.getByRole("timer")).toHaveText("0:01");
@@ -79,7 +67,7 @@ test.describe("with the microphone denied", () => {
   test.use({ permissions: ["camera"] });
 
   test("recording is disabled and explained", async ({ page }) => {
-    await openEditor(page);
+    await openNewPicture(page);
     await expect(button(page, "Record")).toBeDisabled();
     await expect(alert(page, "may not use the microphone")).toBeVisible();
     await button(page, "Open Settings").click();
@@ -88,8 +76,8 @@ test.describe("with the microphone denied", () => {
 });
 
 test("a full disk is named, and the draft saves once there is room", async ({ page }) => {
-  await openEditor(page);
-  await chooseFile(page, await largePhoto());
+  await openNewPicture(page);
+  await chooseFile(page, await cardFile(3000, 2000));
   await expect(button(page, "Frame photo")).toBeVisible();
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
@@ -125,4 +113,17 @@ test("unreadable records are reported to the caregiver only, and the rest speaks
   await expect(alert(page, "damaged")).toBeVisible();
   await expect(alert(page, "newer Picture Board")).toBeVisible();
   expect(await storedFiles(page)).toMatchObject(spoiled);
+});
+
+test("a thumb that drifts while it holds Record goes on recording", async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 560 });
+  await openNewPicture(page);
+  const fingers = await fingersOn(page);
+  await fingers.down(0, await centreOf(button(page, "Record")));
+  await expect(page.getByRole("timer")).toHaveText("0:01");
+  for (let step = 0; step < 6; step++) await fingers.move(0, 0, -10);
+  await expect(page.getByRole("timer")).toHaveText("0:02");
+  await expect(button(page, "Stop recording")).toBeVisible();
+  await fingers.up(0);
+  await expect(button(page, "Play recording")).toBeVisible();
 });

@@ -138,3 +138,15 @@ test("5,000 random touches change nothing and leave the Board speaking", async (
   await button(page, "P2").tap();
   await expect.poll(async () => (await heard()).at(-1)).toBe(2);
 });
+
+test("a silent tile shakes, unless motion is reduced", async ({ page }) => {
+  await openWith(page, await boardFiles([{ label: "Quiet", seconds: 0 }]));
+  const shakes = () =>
+    button(page, "Quiet").evaluate(
+      (tile) => (tile.click(), tile.getAnimations({ subtree: true }).length),
+    );
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  expect(await shakes()).toBe(0);
+  await page.emulateMedia({ reducedMotion: "no-preference" });
+  expect(await shakes()).toBe(1);
+});

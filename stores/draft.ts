@@ -49,15 +49,23 @@ export async function replaceDraft(turn: Turn, next: Draft | null): Promise<void
   if (original && original !== next?.original?.path) await files.remove(original);
 }
 
+interface NewFile {
+  uri: string;
+  extension: string;
+  /** Awaited before the draft names the stored file, so that it shows in the first frame. */
+  preload?(path: string): Promise<unknown>;
+}
+
 /** Adds a temporary file to the draft that asked for it, if that draft is still open. */
 export async function addToDraft(
   turn: Turn,
   itemId: string,
-  file: { uri: string; extension: string },
+  file: NewFile,
   withFile: (draft: Draft, path: string) => Draft,
 ): Promise<void> {
   try {
     const path = await turn.addMedia(file.uri, file.extension);
+    await file.preload?.(path);
     const draft = currentDraft();
     if (draft?.itemId === itemId) await replaceDraft(turn, withFile(draft, path));
     else await turn.release([path]);

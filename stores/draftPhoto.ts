@@ -3,6 +3,7 @@ import { create } from "zustand";
 
 import type { Framing } from "@/lib/model/framing";
 import { explain, isDiskFull, Problem } from "@/lib/model/problem";
+import { loadPhotoAddress } from "@/lib/photo/display";
 import { pickPhoto } from "@/lib/photo/pick";
 import type { RenderedPhoto } from "@/lib/photo/render.types";
 import { shrinkPhoto } from "@/lib/photo/shrink";
@@ -19,7 +20,7 @@ interface PhotoWork {
   problem: { text: string; needsSettings: boolean } | null;
 }
 
-class LibraryDenied extends Problem {}
+class PickerDenied extends Problem {}
 
 export const usePhotoWork = create<PhotoWork>(() => ({ stage: "idle", problem: null }));
 
@@ -43,7 +44,7 @@ async function work(
   try {
     await job(signal);
   } catch (error) {
-    problem = { text: explain(error), needsSettings: error instanceof LibraryDenied };
+    problem = { text: explain(error), needsSettings: error instanceof PickerDenied };
   }
   if (!signal.aborted) usePhotoWork.setState({ stage: "idle", problem });
 }
@@ -52,7 +53,7 @@ export function choosePhoto(): Promise<void> {
   return work("picking", async (signal) => {
     const endErrand = beginErrand();
     signal.addEventListener("abort", endErrand);
-    const uri = await pickPhoto().catch(explainPicker).finally(endErrand);
+    const uri = await pickPhoto(signal).catch(explainPicker).finally(endErrand);
     if (uri) await importOriginal(uri, null, signal);
   });
 }
@@ -100,7 +101,8 @@ async function show(
     files.discard(uri);
     return false;
   }
-  await addToDraft(turn, itemId, { uri, extension: "jpg" }, (draft, path) => {
+  const file = { uri, extension: "jpg", preload: loadPhotoAddress };
+  await addToDraft(turn, itemId, file, (draft, path) => {
     usePhotoWork.setState({ stage: "idle" });
     return { ...draft, original, content: { ...draft.content, photo: { path, width, height } } };
   });
@@ -121,7 +123,7 @@ async function keepOriginal(uri: string, framing: Framing | null): Promise<void>
 function explainPicker(error: unknown): never {
   if (isDiskFull(error)) throw error;
   if (/permission/i.test(`${(error as { code?: string }).code} ${error}`)) {
-    throw new LibraryDenied(
+    throw new PickerDenied(
       "Picture Board may not open your photos. Allow it in Settings, or take a photo.",
     );
   }

@@ -12,8 +12,17 @@ export function currentDraft(): Draft | null {
   return useDraft.getState().draft;
 }
 
+let known = true;
+
+/** False if storage failed at launch. A draft may then exist, and name any file. */
+export function isDraftKnown(): boolean {
+  return known;
+}
+
 export async function loadDraft(): Promise<void> {
-  useDraft.setState({ draft: await readPreference(KEY, draftSchema) });
+  const draft = await readPreference(KEY, draftSchema);
+  known = draft !== undefined;
+  useDraft.setState({ draft: draft ?? null });
 }
 
 /** Resolves to whether the draft was stored. If not, it is still on screen and can be saved. */

@@ -18,6 +18,8 @@ import { stopSpeaking } from "./speech";
 interface RecorderState {
   stage: "idle" | "starting" | "recording";
   elapsedMs: number;
+  /** A finger is holding the button. */
+  held: boolean;
   denied: boolean;
   problem: string | null;
 }
@@ -25,6 +27,7 @@ interface RecorderState {
 export const useRecorder = create<RecorderState>(() => ({
   stage: "idle",
   elapsedMs: 0,
+  held: false,
   denied: false,
   problem: null,
 }));
@@ -47,7 +50,7 @@ export function startRecording(): void {
     .then(() => null, explainTake)
     .then((problem) => {
       take = null;
-      useRecorder.setState({ stage: "idle", problem });
+      useRecorder.setState({ stage: "idle", held: false, problem });
       return problem === null;
     });
   take = { stopper, done };

@@ -9,10 +9,10 @@ import { claimStorage } from "@/lib/storage/claim";
 import { files } from "@/lib/storage/files";
 import { setPlayWhenMuted } from "@/lib/voice/audioMode";
 
-import { lockUnlessOnErrand } from "./access";
+import { lockUnlessOnErrand, useAccess } from "./access";
 import { library, loadBoard, useBoard } from "./board";
 import { tidyOriginals } from "./draft";
-import { currentDraft, loadDraft } from "./draftState";
+import { currentDraft, isDraftKnown, loadDraft } from "./draftState";
 import { takeInPhoto } from "./draftPhoto";
 import { loadQueue } from "./queue";
 import { loadSettings, useSettings } from "./settings";
@@ -45,14 +45,14 @@ export async function launch(fonts: Promise<void>): Promise<void> {
   await Promise.all([loadFirstPage(), fonts]);
   useLaunch.setState({ phase: "ready" });
   // Whatever cannot be tidied now is tried again at the next launch.
-  await tidy().catch(() => {});
+  if (isDraftKnown()) await tidy().catch(() => {});
   startBackup();
 }
 
 function followDevice(): void {
   const applyMuteSetting = (): void =>
     void setPlayWhenMuted(useSettings.getState().playWhenMuted).catch(() => {});
-  ignoreStraySwipes();
+  ignoreStraySwipes(() => useSettings.getState().gateEnabled && !useAccess.getState().editing);
   applyMuteSetting();
   useSettings.subscribe(
     (now, before) => now.playWhenMuted !== before.playWhenMuted && applyMuteSetting(),

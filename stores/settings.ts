@@ -13,7 +13,11 @@ export async function loadSettings(): Promise<void> {
   useSettings.setState((await readPreference(KEY, settingsSchema)) ?? DEFAULT_SETTINGS);
 }
 
-export function changeSettings(changes: Partial<Settings>): void {
+export function storeSettings(changes: Partial<Settings>): Promise<void> {
   useSettings.setState(changes);
-  writePreference(KEY, useSettings.getState()).catch(announceFailure);
+  return writePreference(KEY, useSettings.getState());
+}
+
+export function changeSettings(changes: Partial<Settings>): void {
+  storeSettings(changes).catch(announceFailure);
 }

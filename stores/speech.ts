@@ -2,8 +2,7 @@ import { create } from "zustand";
 
 import { QUEUE_GAP_MS } from "@/constants/limits";
 import { tapFeedback } from "@/lib/device/haptics";
-import { type Voice, voiceOf } from "@/lib/model/draft";
-import type { Item } from "@/lib/model/records";
+import { type Item, type Voice, voiceOf } from "@/lib/model/records";
 import { hush, prepareVoices, say } from "@/lib/voice/speaker";
 
 import { storedItem } from "./board";

@@ -10,8 +10,8 @@ import { files } from "@/lib/storage/files";
 import { readPreference, writePreference } from "@/lib/storage/preferences";
 
 import { library, useBoard } from "./board";
-import { changeSettings, useSettings } from "./settings";
-import { useSync } from "./syncState";
+import { storeSettings, useSettings } from "./settings";
+import { showSyncState } from "./syncState";
 
 const KEY = "sync";
 
@@ -27,9 +27,9 @@ async function connect(): Promise<void> {
       now: () => Date.now(),
       isOnline,
       settings: useSettings.getState,
-      applySettings: changeSettings,
+      applySettings: storeSettings,
       save: (state) => writePreference(KEY, state),
-      show: useSync.setState,
+      show: showSyncState,
     },
     saved ?? freshState(randomUUID().slice(0, 8)),
   );

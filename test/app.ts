@@ -63,11 +63,16 @@ async function quit() {
   library = undefined;
 }
 
-function fakeSystem({ AppState, Dimensions, Linking }) {
+function fakeSystem({ AppState, BackHandler, Dimensions, Linking }) {
   Dimensions.set({ window: SCREEN, screen: SCREEN });
   AppState.addEventListener = (event, listener) => {
     const listeners = phone().running.appStateListeners;
     if (event === "change") listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
+  BackHandler.addEventListener = (_, listener) => {
+    const listeners = phone().running.backListeners;
+    listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   };
   Linking.openSettings = async () => void phone().settingsOpened++;

@@ -15,7 +15,7 @@ async function start() {
   jest.clearAllTimers();
   jest.resetModules();
   phone().running = newProcess();
-  await require("@/stores/launch").launch();
+  await require("@/stores/launch").launch(Promise.resolve());
   const { useBoard } = require("@/stores/board");
   const { useSettings, changeSettings } = require("@/stores/settings");
   await jest.advanceTimersByTimeAsync(0);

@@ -4,6 +4,7 @@ import { BackupBanner } from "@/components/backup/BackupBanner";
 import { Notice } from "@/components/ui/Notice";
 import type { RecordFault } from "@/lib/model/records";
 import { useBoard } from "@/stores/board";
+import { useSync } from "@/stores/syncState";
 
 const FAULT_TEXTS: Record<RecordFault, (count: number) => string> = {
   damaged: (count) =>
@@ -15,6 +16,7 @@ const FAULT_TEXTS: Record<RecordFault, (count: number) => string> = {
 /** For the caregiver only: the communicator's Board never shows these. */
 export function EditNotices(): ReactElement {
   const faults = useBoard((board) => board.faults);
+  const backupFailed = useSync((sync) => sync.failing);
   return (
     <>
       {[...new Set(faults)].map((fault) => (
@@ -26,6 +28,7 @@ export function EditNotices(): ReactElement {
         />
       ))}
       <BackupBanner />
+      {backupFailed && <Notice compact tone="error" text="Backup is incomplete. See Settings" />}
     </>
   );
 }

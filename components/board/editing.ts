@@ -2,7 +2,7 @@ import { router } from "expo-router";
 
 import { hasChanges } from "@/lib/model/draft";
 import type { Item } from "@/lib/model/records";
-import { unlock } from "@/stores/access";
+import { unlock, useAccess } from "@/stores/access";
 import { beginDraft, discardDraft } from "@/stores/draft";
 import { currentDraft } from "@/stores/draftState";
 import { announceFailure, ask } from "@/stores/messages";
@@ -19,7 +19,7 @@ async function clearOfDraft(): Promise<boolean> {
     destructive: true,
   });
   if (discard) await discardDraft().catch(announceFailure);
-  else router.navigate("/item");
+  else if (useAccess.getState().editing) router.navigate("/item");
   return discard;
 }
 

@@ -22,6 +22,9 @@ import { useSubmit } from "./useSubmit";
 
 const BLANK: CategoryFields = { name: "", color: CATEGORY_COLORS.Blue, icon: "home" };
 
+/** By category id. Leaving the app closes the editor unasked, so its changes wait here. */
+const unsaved = new Map<string | undefined, Partial<CategoryFields>>();
+
 async function confirmDelete(id: string): Promise<boolean> {
   const confirmed = await ask({
     title: "Delete this category?",
@@ -38,18 +41,23 @@ export function CategoryEditor(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const categories = useBoard((board) => board.categories);
   const [initial] = useState(() => categories.find((category) => category.id === id) ?? BLANK);
-  const [changes, setChanges] = useState<Partial<CategoryFields>>({});
+  const [changes, setChanges] = useState(unsaved.get(id) ?? {});
   const { name, color, icon } = { ...initial, ...changes };
   const changed = name !== initial.name || color !== initial.color || icon !== initial.icon;
-  const { problem, submit } = useSubmit(useLeaveGuard(changed, () => setChanges({})));
+  const { problem, submit } = useSubmit(useLeaveGuard(changed, () => unsaved.delete(id)));
   const nameProblem = categoryNameProblem(name);
-  const change = (next: Partial<CategoryFields>): void => setChanges({ ...changes, ...next });
+
+  function change(next: Partial<CategoryFields>): void {
+    unsaved.set(id, { ...changes, ...next });
+    setChanges({ ...changes, ...next });
+  }
 
   async function save(): Promise<boolean> {
     // Counts as touching the name, which brings up its message.
-    change({ name });
+    setChanges({ ...changes, name });
     if (nameProblem) return false;
     if (changed) await saveCategory(id, { name: tidyText(name), color, icon });
+    unsaved.delete(id);
     return true;
   }
 

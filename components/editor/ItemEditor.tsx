@@ -37,8 +37,19 @@ async function abandonDraft(): Promise<void> {
   await discardDraft().catch(announceFailure);
 }
 
-async function save(): Promise<boolean> {
-  if (!(await stopRecording())) return false;
+/** A take that is still running may have been started by accident. */
+function confirmOverwrite(): Promise<boolean> {
+  return ask({
+    title: "Replace the saved recording?",
+    message: "The microphone was still on. The earlier recording cannot be brought back.",
+    cancel: "Not yet",
+    confirm: "Replace",
+    destructive: true,
+  });
+}
+
+async function save(overwriting: boolean): Promise<boolean> {
+  if (!(await stopRecording()) || (overwriting && !(await confirmOverwrite()))) return false;
   await saveDraft();
   return true;
 }
@@ -59,10 +70,12 @@ function ItemForm({ draft, changed }: { draft: Draft; changed: boolean }): React
   const { itemId, content, initial } = draft;
   const photoBusy = usePhotoWork((work) => work.stage !== "idle");
   const recording = useRecorder((recorder) => recorder.stage !== "idle");
+  const micHeld = useRecorder((recorder) => recorder.held);
   const neighbours = useOpenItems();
   const { problem, submit } = useSubmit(
     useLeaveGuard(changed || photoBusy || recording, abandonDraft),
   );
+  const overwriting = recording && initial.voice !== null;
   const isNew = initial.photo === null;
   const tooLong = labelProblem(content.label);
 
@@ -71,7 +84,15 @@ function ItemForm({ draft, changed }: { draft: Draft; changed: boolean }): React
   return (
     <FormScreen
       title={isNew ? "New picture" : "Edit picture"}
-      footer={<SaveBar problem={problem} disabled={photoBusy} onSave={() => submit(save)} />}
+      footer={
+        <SaveBar
+          problem={problem}
+          disabled={photoBusy}
+          onSave={() => submit(() => save(overwriting))}
+        />
+      }
+      // Scrolling would take over a drifting thumb, and end the take in mid-word.
+      scrollEnabled={!micHeld}
     >
       <PhotoPanel draft={draft} />
       <VoicePanel voice={content.voice} hasPhoto={content.photo !== null} />

@@ -100,10 +100,11 @@ export function PhotoPanel({ draft }: { draft: Draft }): ReactElement {
             </Wrap>
           ) : (
             <Wrap style={styles.waiting}>
+              {/* First, or a double tap on the library button would land on it. */}
+              <Button title="Cancel" onPress={cancelPhotoWork} style={styles.cancel} />
               <Words role="alert" style={grow}>
                 {PROGRESS[stage]}
               </Words>
-              <Button title="Cancel" onPress={cancelPhotoWork} style={styles.cancel} />
             </Wrap>
           )}
         </View>

@@ -18,13 +18,16 @@ export function RecordButton({ again }: { again: boolean }): ReactElement {
   const toggle = (): void => (active ? void stopRecording() : startRecording());
 
   function hold(): void {
-    if (!active) heldSince.current = Date.now() - HOLD_MS;
     toggle();
+    if (active) return;
+    heldSince.current = Date.now() - HOLD_MS;
+    useRecorder.setState({ held: true });
   }
 
   function release(): void {
     if (heldSince.current && Date.now() - heldSince.current >= SLOW_TAP_MS) void stopRecording();
     heldSince.current = null;
+    useRecorder.setState({ held: false });
   }
 
   return (

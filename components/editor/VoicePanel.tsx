@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/Section";
 import { Words } from "@/components/ui/Words";
 import { palette } from "@/constants/theme";
 import { onForeground } from "@/lib/device/appState";
-import type { Voice } from "@/lib/model/draft";
+import type { Voice } from "@/lib/model/records";
 import { clockText } from "@/lib/model/text";
 import { hush, prepareVoices, say } from "@/lib/voice/speaker";
 import { visitSystemSettings } from "@/stores/access";

@@ -30,6 +30,8 @@ export function QueueBar({ upright }: { upright: boolean }): ReactElement {
         name="Clear queue"
         disabled={empty}
         onPress={() => setQueue([])}
+        // It lies in the corner where a palm rests.
+        touch={{ deliberate: true }}
         style={styles.clear}
       >
         <Glyph name="trash-outline" />

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
 import { Words } from "@/components/ui/Words";
 import { palette } from "@/constants/theme";
-import type { StoredPhoto } from "@/lib/model/draft";
 import { fitPhoto, type Size } from "@/lib/model/geometry";
+import type { StoredPhoto } from "@/lib/model/records";
 import { loadPhotoAddress, photoAddress } from "@/lib/photo/display";
 
 import { Photo } from "./Photo";

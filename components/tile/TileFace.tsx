@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Words } from "@/components/ui/Words";
 import { palette, radii } from "@/constants/theme";
-import type { StoredPhoto } from "@/lib/model/draft";
 import { clamp, type Size } from "@/lib/model/geometry";
+import type { StoredPhoto } from "@/lib/model/records";
 import { useSettings } from "@/stores/settings";
 
 import { StoredPhotoView } from "./StoredPhotoView";

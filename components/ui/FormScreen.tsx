@@ -13,10 +13,16 @@ interface FormScreenProps {
   title: string;
   /** Stays under the thumb while the form scrolls. */
   footer?: ReactNode;
+  scrollEnabled?: boolean;
   children: ReactNode;
 }
 
-export function FormScreen({ title, footer, children }: FormScreenProps): ReactElement {
+export function FormScreen({
+  title,
+  footer,
+  scrollEnabled,
+  children,
+}: FormScreenProps): ReactElement {
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -32,6 +38,7 @@ export function FormScreen({ title, footer, children }: FormScreenProps): ReactE
           </Words>
         </View>
         <ScrollView
+          scrollEnabled={scrollEnabled}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.form]}
         >

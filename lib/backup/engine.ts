@@ -31,7 +31,7 @@ export class BackupEngine {
     const applySettings: BackupHost["applySettings"] = (settings) => {
       this.restoringSettings = true;
       try {
-        host.applySettings(settings);
+        return host.applySettings(settings);
       } finally {
         this.restoringSettings = false;
       }

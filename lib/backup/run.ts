@@ -18,7 +18,8 @@ export interface BackupHost {
   now(): number;
   isOnline(): Promise<boolean>;
   settings(): Settings;
-  applySettings(settings: Settings): void;
+  /** Takes effect at once, and resolves when they are stored. */
+  applySettings(settings: Settings): Promise<void>;
   save(state: SavedState): Promise<void>;
   show(state: SyncState): void;
 }

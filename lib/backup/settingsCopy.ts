@@ -29,8 +29,8 @@ export async function restoreSettings(run: Run): Promise<void> {
     if (!settings) run.found.skipped.set(file.path, "damaged");
     // The caregiver may have changed a setting during the download.
     else if (state.settingsStamp === null) {
-      run.applySettings(settings);
-      state.settingsStamp = file.version;
+      await run.applySettings(settings);
+      state.settingsStamp ??= file.version;
     }
   }
   // An empty listing proves nothing, so the wait ends only once this device has made records.

@@ -1,2 +1,6 @@
-/** Only a browser takes a swipe as a wish to leave. */
-export function ignoreStraySwipes(): void {}
+import { BackHandler } from "react-native";
+
+/** On Android a swipe from the screen's edge means Back, which would leave the app. */
+export function ignoreStraySwipes(isLocked: () => boolean): void {
+  BackHandler.addEventListener("hardwareBackPress", isLocked);
+}

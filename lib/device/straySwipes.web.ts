@@ -11,7 +11,7 @@ function canScroll(element: Element | null, dx: number, dy: number): boolean {
 }
 
 /** Chromium goes back a page on a swipe that scrolls nothing, whatever the style sheet says. */
-export function ignoreStraySwipes(): void {
+export function ignoreStraySwipes(_isLocked: () => boolean): void {
   function watch({ target, changedTouches }: TouchEvent): void {
     const start = changedTouches[0];
     if (!start || !(target instanceof Element)) return;

@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { framingSchema } from "./framing";
-import { hashInPath, type Item, itemSchema } from "./records";
+import { hashInPath, type Item, itemSchema, photoOf, voiceOf } from "./records";
 import { edited, firstStamps } from "./stamps";
 import { tidyText } from "./text";
 
@@ -28,16 +28,6 @@ export const draftSchema = z.object({
 
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftContent = Draft["content"];
-export type StoredPhoto = NonNullable<DraftContent["photo"]>;
-export type Voice = NonNullable<DraftContent["voice"]>;
-
-export function photoOf(item: Item): StoredPhoto {
-  return { path: item.photoPath, width: item.photoWidth, height: item.photoHeight };
-}
-
-export function voiceOf(item: Item): Voice | null {
-  return item.audioPath ? { path: item.audioPath, durationMs: item.audioDurationMs } : null;
-}
 
 export function contentOf(item: Item): DraftContent {
   const { label, categoryIds } = item;

@@ -3,6 +3,7 @@ import * as z from "zod/mini";
 import { CATEGORY_COLORS, CATEGORY_ICONS, type CategoryIcon } from "@/constants/categories";
 import { MAX_CATEGORY_NAME_LENGTH, MAX_LABEL_LENGTH, MAX_RECORDING_MS } from "@/constants/limits";
 
+import type { Size } from "./geometry";
 import { fitsLength } from "./text";
 
 const FORMAT_VERSION = 1;
@@ -65,6 +66,23 @@ export function decodeRecord(text: string): BoardRecord | RecordFault {
   } catch {
     return "damaged";
   }
+}
+
+export interface StoredPhoto extends Size {
+  path: string;
+}
+
+export interface Voice {
+  path: string;
+  durationMs: number;
+}
+
+export function photoOf(item: Item): StoredPhoto {
+  return { path: item.photoPath, width: item.photoWidth, height: item.photoHeight };
+}
+
+export function voiceOf(item: Item): Voice | null {
+  return item.audioPath ? { path: item.audioPath, durationMs: item.audioDurationMs } : null;
 }
 
 /** The files that a record needs in order to show and speak. */

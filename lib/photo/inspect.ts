@@ -11,6 +11,8 @@ const METADATA_BYTES = 65_536;
 
 const JPEG_START = "\xFF\xD8\xFF";
 const JPEG_END = "\xFF\xD9";
+const PNG_COLOR_TYPE_AT = 25;
+const PNG_ALPHA = 4;
 const HEIF_ALPHA = ["auxiliary:alpha", "hevc:2015:auxid:1"];
 
 export interface PhotoInfo {
@@ -56,11 +58,14 @@ export async function inspectPhoto(uri: string): Promise<PhotoInfo> {
   if (width * height === 0 || (bytes.length === byteCount && isCutShort(type, bytes))) {
     throw damagedPhoto();
   }
-  const mayBeTransparent =
-    type === "heic" || type === "avif"
-      ? HEIF_ALPHA.some((marker) => metadataHas(bytes, marker))
-      : type !== "jpeg";
-  return { type, size: { width, height }, mayBeTransparent };
+  return { type, size: { width, height }, mayBeTransparent: mayBeTransparent(type, bytes) };
+}
+
+function mayBeTransparent(type: string, bytes: Uint8Array): boolean {
+  if (type === "png") return (bytes[PNG_COLOR_TYPE_AT]! & PNG_ALPHA) > 0 || holds(bytes, "tRNS");
+  if (type === "heic" || type === "avif")
+    return HEIF_ALPHA.some((mark) => metadataHas(bytes, mark));
+  return type !== "jpeg";
 }
 
 export function metadataHas(bytes: Uint8Array, text: string): boolean {

@@ -1,7 +1,7 @@
 import { blobUri } from "@/lib/storage/blobs.web";
 
 /** expo-image-picker's web version judges a file by its name, and loads it before any limit. */
-export function pickPhoto(): Promise<string | null> {
+export function pickPhoto(_signal: AbortSignal): Promise<string | null> {
   const input = document.createElement("input");
   Object.assign(input, { type: "file", accept: "image/*,.heic,.heif", hidden: true });
   document.body.append(input);

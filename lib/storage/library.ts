@@ -30,7 +30,7 @@ export interface LibraryHooks {
   /** Media that is in use outside any record. */
   heldMedia(): string[];
   /** Called once after each turn that changed records. */
-  onChange(ids: string[]): void;
+  onChange(): void;
 }
 
 /**
@@ -43,7 +43,7 @@ export class Library {
   private readonly current = new Map<string, BoardRecord>();
   private readonly pathById = new Map<string, string>();
   private readonly outdated: string[] = [];
-  private readonly changed = new Set<string>();
+  private changed = false;
   private revision = 0;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -139,7 +139,7 @@ export class Library {
     if (path) this.outdated.push(path);
     this.current.delete(id);
     this.pathById.delete(id);
-    this.changed.add(id);
+    this.changed = true;
     return record ? mediaOf(record) : [];
   }
 
@@ -151,8 +151,8 @@ export class Library {
   }
 
   private announce(): void {
-    const ids = [...this.changed];
-    this.changed.clear();
-    if (ids.length > 0) this.hooks.onChange(ids);
+    if (!this.changed) return;
+    this.changed = false;
+    this.hooks.onChange();
   }
 }

@@ -16,11 +16,6 @@ export interface Take {
   durationMs: number;
 }
 
-interface Ended {
-  durationMs: number;
-  failed: boolean;
-}
-
 /** Records until `stop` aborts, the limit comes or a call interrupts. Throws for a useless take. */
 export async function recordTake(
   stop: AbortSignal,
@@ -31,10 +26,11 @@ export async function recordTake(
   try {
     await setAudioMode("recording");
     await recorder.prepareToRecordAsync();
-    const { durationMs, failed } = await run(recorder, stop, onElapsed);
+    const durationMs = await run(recorder, stop, onElapsed);
     uri = recorder.uri;
     if (durationMs < MIN_RECORDING_MS) throw new Problem("Too short, try again");
-    if (failed || !uri || (await files.sizeOf(uri)) === 0 || !(await canPlay(uri))) {
+    // The file decides: a recorder can report an error for a good one, and success for a bad one.
+    if (!uri || (await files.sizeOf(uri)) === 0 || !(await canPlay(uri))) {
       throw new Problem("That recording could not be kept. Check free space, then try again.");
     }
     return { uri, durationMs: Math.min(Math.round(durationMs), MAX_RECORDING_MS) };
@@ -48,36 +44,37 @@ export async function recordTake(
   }
 }
 
+/** Resolves to the length of the take. */
 function run(
   recorder: AudioRecorder,
   stop: AbortSignal,
   onElapsed: (ms: number) => void,
-): Promise<Ended> {
+): Promise<number> {
   return new Promise((resolve) => {
     const startedAt = Date.now();
     let durationMs: number | undefined;
     let patience: ReturnType<typeof setTimeout> | undefined;
 
-    function finish(failed: boolean): void {
+    function finish(): void {
       clearInterval(poll);
       clearTimeout(patience);
       stop.removeEventListener("abort", halt);
       listener.remove();
-      resolve({ durationMs: durationMs ?? Date.now() - startedAt, failed });
+      resolve(durationMs ?? Date.now() - startedAt);
     }
 
     function halt(): void {
       if (patience) return;
       // The duration reads 0 once the recorder has stopped, as it does by itself at the limit.
       durationMs = recorder.getStatus().durationMillis || Date.now() - startedAt;
-      patience = setTimeout(() => finish(false), FINISH_PATIENCE_MS);
+      patience = setTimeout(finish, FINISH_PATIENCE_MS);
       recorder.stop().catch(() => {});
     }
 
     // Even a take that is already unwanted starts: in a browser only stopping frees the microphone.
     recorder.record({ forDuration: MAX_RECORDING_MS / 1000 });
     const listener = recorder.addListener("recordingStatusUpdate", (status: RecordingStatus) => {
-      if (status.isFinished) finish(status.hasError || !status.url);
+      if (status.isFinished) finish();
     });
     const poll = setInterval(() => {
       const { isRecording, durationMillis } = recorder.getStatus();

@@ -1,4 +1,4 @@
-import type { Voice } from "@/lib/model/draft";
+import type { Voice } from "@/lib/model/records";
 
 import { createPlayer } from "./player";
 import type { PlayEnding, Player } from "./player.types";

@@ -82,7 +82,7 @@ export async function newDevice(cloud, parts = {}) {
         library: device.library,
         isOnline: async () => !store.offline,
         settings: () => device.settings,
-        applySettings: (settings) => (device.settings = settings),
+        applySettings: async (settings) => void (device.settings = settings),
         async save(state) {
           files.step?.();
           device.saved = JSON.parse(JSON.stringify(state));

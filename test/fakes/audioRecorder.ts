@@ -51,7 +51,7 @@ export class AudioRecorder extends Emitter {
     if (fault !== "missing" && !phone().diskFull) placeFile(this.uri, Buffer.from(content));
     this.isRecording = false;
     this.startedAt = null;
-    this.emit({ isFinished: true, hasError: false, url: this.uri });
+    this.emit({ isFinished: true, hasError: fault === "false alarm", url: this.uri });
   }
   release() {
     clearTimeout(this.limit);

@@ -11,6 +11,7 @@ export function newPhone() {
     /** The URI of every file read from JavaScript. */
     reads: [],
     preferences: new Map(),
+    preferencesLocked: false,
     /** What belongs to the running app, and ends with it. */
     running: newProcess(),
     /** Each clip that began to sound: what it says, when, and in which audio mode. */
@@ -43,6 +44,7 @@ export function newProcess() {
     /** Work on real threads, which a fake clock cannot hurry. */
     work: new Set(),
     appStateListeners: new Set(),
+    backListeners: new Set(),
     awake: false,
   };
 }

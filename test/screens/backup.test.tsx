@@ -63,6 +63,20 @@ it("backs up a picture added offline, and brings it and the settings to a second
 });
 
 if (onIOS) {
+  it("says in Edit mode that backup is failing, until it succeeds", async () => {
+    const { write } = mockICloud;
+    mockICloud.write = () => Promise.reject(new Error("The account is full"));
+    storePictures(["dog"]);
+    await launch();
+    await wait(BACKUP_MS);
+    expect(screen.queryByRole("alert")).toBeNull();
+    await unlock();
+    expect(screen.getByRole("alert", { name: /Backup is incomplete/ })).toBeOnTheScreen();
+    mockICloud.write = write;
+    await wait(60_000);
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+
   it("shows the banner when signed out, and asks before using another account", async () => {
     storePictures(["dog"], { silent: ["dog"] });
     await launchIntoSettings();

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { launch, screen, setAppState, wait } from "../app";
 import { numbered, storedRecords, storePictures, tiles } from "../board";
 import { phone } from "../fakes/phone";
-import { answerSum, button, holdGear, press, tap, type, unlock } from "../hands";
+import { answerSum, button, choosePhoto, holdGear, press, tap, type, unlock } from "../hands";
 
 const editing = () => screen.queryByRole("button", { name: "Done" }) !== null;
 
@@ -56,6 +56,39 @@ it("ends Edit mode on leaving the app, and after two idle minutes", async () => 
   await unlock();
   await wait(120_000);
   expect(editing()).toBe(false);
+});
+
+it("keeps the system's Back from leaving the locked Board", async () => {
+  const backIsTaken = () => [...phone().running.backListeners].some((listener) => listener());
+  expect(backIsTaken()).toBe(true);
+  await unlock();
+  expect(backIsTaken()).toBe(false);
+});
+
+it("opens the page of a new picture that starts one", async () => {
+  await unlock();
+  await press("Add picture");
+  await choosePhoto();
+  await type("Label", "new");
+  await press("Save");
+  await press("Done");
+  expect(screen.getByLabelText("Page 3 of 3")).toBeOnTheScreen();
+  expect(tiles()).toEqual(["new"]);
+});
+
+it("keeps a category's typed name when leaving the app closes its editor", async () => {
+  await unlock();
+  await press("Add category");
+  await type("Name", "Fam");
+  await setAppState("background");
+  await setAppState("active");
+  await unlock();
+  await press("Add category");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Fam");
+  await press("Back");
+  await press("Discard");
+  await press("Add category");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
 });
 
 it("lays twelve pictures out on three pages of four, or two pages of ten", async () => {

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import sharp from "sharp";
 
-import { happen, launch, screen, setAppState } from "../app";
+import { happen, launch, screen, setAppState, wait } from "../app";
 import { filesUnder, heard, lookAtPhotoIn, photoIn } from "../board";
 import { phone } from "../fakes/phone";
 import { button, choosePhoto, press, record, type, unlock } from "../hands";
@@ -103,10 +103,13 @@ it("stores a HEIC as a JPEG, and names the format on a phone that cannot read it
   expectNothingLeftOver();
 });
 
-it("puts black line art from a transparent PNG on white", async () => {
+it.each([
+  ["an alpha channel", false],
+  ["a palette", true],
+])("puts black line art on white, from a transparent PNG with %s", async (_, palette) => {
   await choosePhoto(
     await blocks([["black", null]], 80, 40)
-      .png()
+      .png({ palette })
       .toBuffer(),
   );
   expect((await lookAtPhotoIn(PREVIEW)).corners[0]).toEqual(["black", "white"]);
@@ -163,6 +166,15 @@ it.each([
   expect(screen.queryAllByLabelText(PREVIEW)).toHaveLength(kept ? 1 : 0);
   await press("Play recording");
   expect(heard()).toEqual(["hello"]);
+});
+
+it("collects the pick when the system ended only the screen behind the picker", async () => {
+  phone().picker.answer = () => new Promise(() => {});
+  await press("Choose from library");
+  phone().picker.orphan = await aPhoto(200, 100);
+  await wait(1000);
+  expect((await lookAtPhotoIn(PREVIEW)).width).toBe(200);
+  expect(button("Save")).toBeEnabled();
 });
 
 it("frames a library photo from its original, so that the cut stays sharp", async () => {

@@ -4,7 +4,7 @@ import { happen, launch, screen, setAppState, wait } from "../app";
 import { CLIP_MS, heard, inside, sounding, storePictures } from "../board";
 import { interruptSound } from "../fakes/interruption";
 import { phone } from "../fakes/phone";
-import { button, press, tap, unlock } from "../hands";
+import { button, fingerOn, press, tap, unlock } from "../hands";
 
 const STEP_MS = CLIP_MS + 400;
 
@@ -20,6 +20,13 @@ async function queue(...labels) {
 beforeEach(async () => {
   storePictures(["want", "juice", "quiet"], { silent: ["quiet"] });
   await launch();
+});
+
+it("is not cleared by a palm that rests on the bin", async () => {
+  await queue("want");
+  await fingerOn("Clear queue");
+  await wait(2000);
+  expect(entries()).toHaveLength(1);
 });
 
 it("plays its entries in order, highlighting each, with a gap between them", async () => {

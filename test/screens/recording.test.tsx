@@ -3,7 +3,16 @@ import { Platform } from "react-native";
 import { fire, happen, launch, screen, setAppState, wait } from "../app";
 import { filesUnder, heard, storedFiles, storedRecords } from "../board";
 import { phone } from "../fakes/phone";
-import { answerPrompt, button, choosePhoto, press, record, startRecording, unlock } from "../hands";
+import {
+  answerPrompt,
+  button,
+  choosePhoto,
+  press,
+  record,
+  startRecording,
+  tap,
+  unlock,
+} from "../hands";
 
 const alert = (name) => screen.getByRole("alert", { name });
 
@@ -64,6 +73,52 @@ it("refuses an empty, missing or unreadable take, and keeps the earlier recordin
   await press("Play recording");
   expect(heard()).toEqual(["first"]);
   expect(filesUnder(phone().cache)).toEqual([]);
+});
+
+it("keeps a take that plays, though the recorder reports an error", async () => {
+  phone().microphone.fault = "false alarm";
+  await record("all there");
+  await press("Play recording");
+  expect(heard()).toEqual(["all there"]);
+});
+
+it("keeps the form from scrolling away with a thumb that holds the button", async () => {
+  const stillForms = () =>
+    screen.root.queryAll(({ props }) => props.scrollEnabled === false).length;
+  const before = stillForms();
+  await fire(button("Record"), "longPress");
+  expect(stillForms()).toBe(before + 1);
+  await wait(1000);
+  await fire(button("Stop recording"), "pressOut");
+  expect(stillForms()).toBe(before);
+});
+
+it("asks before a take that is still running replaces a saved recording", async () => {
+  await choosePhoto();
+  await record("grandmother");
+  await press("Save");
+  const saved = storedRecords();
+  await tap("picture");
+  await startRecording("room noise");
+  await wait(1000);
+  await press("Save");
+  await press("Not yet");
+  await press("Back");
+  await press("Discard");
+  expect(storedRecords()).toEqual(saved);
+  await press("Done");
+  await tap("picture");
+  expect(heard()).toEqual(["grandmother"]);
+});
+
+it("keeps an unsaved take through a launch that cannot read the draft", async () => {
+  await record("hello");
+  await launch({ meanwhile: () => (phone().preferencesLocked = true) });
+  await launch({ meanwhile: () => (phone().preferencesLocked = false) });
+  await unlock();
+  await press("Continue editing");
+  await press("Play recording");
+  expect(heard()).toEqual(["hello"]);
 });
 
 it("explains a microphone that does not start", async () => {

@@ -1,0 +1,48 @@
+import { test as offlineTest } from "@playwright/test";
+
+import { alert, button, enterEditMode, expect, sounds, test } from "./support/app";
+import { boardFiles, numbered, openWith } from "./support/storage";
+
+test("the editors and the camera load only when opened", async ({ page }) => {
+  const scripts = [];
+  page.on("response", (response) => response.url().endsWith(".js") && scripts.push(response));
+  const loaded = async (phrase) =>
+    (await Promise.all(scripts.map((script) => script.text()))).some((text) =>
+      text.includes(phrase),
+    );
+
+  await openWith(page, await boardFiles(numbered(2)));
+  await button(page, "P1").tap();
+  await expect.poll(() => sounds(page)).toHaveLength(1);
+  for (const phrase of ["Choose from library", "Delete category only", "Flip camera"]) {
+    expect(await loaded(phrase), phrase).toBe(false);
+  }
+
+  await enterEditMode(page);
+  await button(page, "Add picture").click();
+  await expect(button(page, "Take photo")).toBeVisible();
+  expect(await loaded("Flip camera")).toBe(false);
+  await button(page, "Take photo").click();
+  await expect(button(page, "Shutter")).toBeVisible();
+  expect(await loaded("Flip camera")).toBe(true);
+});
+
+// The browser logs each failed request as an error, which the usual fixture would fail on.
+offlineTest(
+  "offline, the queue works and an editor says how to go on",
+  async ({ page, context }) => {
+    await openWith(page, await boardFiles(numbered(2)));
+    await context.setOffline(true);
+    await button(page, "Add P1 to queue").tap();
+    await expect(button(page, "Remove P1 from queue")).toBeVisible();
+    await button(page, "Play queue").tap();
+    await expect(button(page, "Stop queue")).toBeVisible();
+
+    await enterEditMode(page);
+    await button(page, "Add picture").click();
+    await expect(alert(page, "Go online")).toBeVisible();
+    await context.setOffline(false);
+    await button(page, "Try again").click();
+    await expect(button(page, "Take photo")).toBeVisible();
+  },
+);
