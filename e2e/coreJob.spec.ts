@@ -1,5 +1,3 @@
-import sharp from "sharp";
-
 import { alert, button, chooseFile, expect, record, sounds, test } from "./support/app";
 import { centreOf, fingersOn } from "./support/fingers";
 import { cardFile, openNewPicture } from "./support/photos";
