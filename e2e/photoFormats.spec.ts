@@ -110,11 +110,33 @@ test.describe("generated files", () => {
     });
   }
 
+  test("a sideways photo keeps its shape where the decoder stretches, as Firefox's does", async ({
+    page,
+  }) => {
+    await page.addInitScript(() => {
+      window.ImageDecoder = class {
+        constructor({ data, desiredWidth: resizeWidth, desiredHeight: resizeHeight }) {
+          this.bitmap = createImageBitmap(new Blob([data]), { resizeWidth, resizeHeight });
+        }
+        decode = async () => ({ image: new VideoFrame(await this.bitmap, { timestamp: 0 }) });
+        close() {}
+      };
+    });
+    await expectStoredAs(page, asFile("a.jpg", await lyingAs(6)), { width: 1024, height: 683 });
+  });
+
   for (const [kind, name, make, expected] of KINDS) {
     test(`${kind} is stored as it looks`, async ({ page }) => {
       await expectStoredAs(page, asFile(name, await make().toBuffer()), expected);
     });
   }
+
+  test("a JPEG with 33 MB after its pixels, as a motion photo has, is stored as it looks", async ({
+    page,
+  }) => {
+    const padded = Buffer.concat([await photo().jpeg().toBuffer(), Buffer.alloc(33e6)]);
+    await expectStoredAs(page, asFile("a.jpg", padded), SHRUNK);
+  });
 
   test("a CMYK JPEG is stored as it looks", async ({ page }) => {
     const inked = await photo().withIccProfile("cmyk").toColourspace("cmyk").jpeg().toBuffer();

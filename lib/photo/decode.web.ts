@@ -4,23 +4,21 @@ import { blobAt } from "@/lib/storage/blobs.web";
 import { decodeHeic } from "./heic.web";
 import type { RenderJob } from "./render.types";
 
-/** Upright. Close it after use. */
-export interface DecodedPhoto {
+/** Upright. Close its pixels after use. */
+interface DecodedPhoto {
   pixels: ImageBitmap | VideoFrame;
   size: Size;
 }
 
+const longEdge = ({ width, height }: Size): number => Math.max(width, height);
+const shortEdge = ({ width, height }: Size): number => Math.min(width, height);
+
 /** Works off the main thread, so progress shows and Cancel answers meanwhile. */
-export async function decodePhoto({
-  uri,
-  info,
-  decodeEdge,
-  signal,
-}: RenderJob): Promise<DecodedPhoto> {
+export async function decodePhoto(job: RenderJob): Promise<DecodedPhoto> {
+  const { uri, info, signal } = job;
+  const smaller = await decodeSmaller(job);
+  if (smaller) return smaller;
   const blob = await blobAt(uri);
-  if (info.type === "jpeg" && info.size && "ImageDecoder" in globalThis) {
-    return decodeSmaller(blob, info.size, decodeEdge);
-  }
   const bitmap = createImageBitmap(blob);
   const pixels = await (info.type === "heic"
     ? bitmap.catch(() => decodeHeic(blob, signal))
@@ -28,18 +26,25 @@ export async function decodePhoto({
   return { pixels, size: { width: pixels.width, height: pixels.height } };
 }
 
-/** A JPEG can be decoded at any number of eighths of its size, in half the time or less. */
-async function decodeSmaller(jpeg: Blob, stored: Size, edge: number): Promise<DecodedPhoto> {
-  const eighths = Math.min(8, Math.ceil((8 * edge) / Math.max(stored.width, stored.height)));
-  const { width, height } = scaled(stored, eighths / 8);
-  const data = await jpeg.arrayBuffer();
+/** A JPEG decodes at some eighths of its size in half the time. Null where that cannot be had. */
+async function decodeSmaller({ uri, info, decodeEdge }: RenderJob): Promise<DecodedPhoto | null> {
+  const { type, size: stored, bytes } = info;
+  if (type !== "jpeg" || !stored || !("ImageDecoder" in globalThis)) return null;
+  const eighths = Math.ceil((8 * decodeEdge) / longEdge(stored));
+  if (eighths >= 8) return null;
+  const wanted = scaled(stored, eighths / 8);
+  // Chromium heeds only the area. Firefox stretches to fit, which a square makes plain to see.
+  const side = Math.ceil(Math.sqrt(Math.ceil(wanted.width) * Math.ceil(wanted.height)));
   const decoder = new ImageDecoder({
     type: "image/jpeg",
-    data,
-    transfer: [data],
-    desiredWidth: Math.ceil(width),
-    desiredHeight: Math.ceil(height),
+    data: bytes ?? (await blobAt(uri)).stream(),
+    desiredWidth: side,
+    desiredHeight: side,
   });
   const { image } = await decoder.decode().finally(() => decoder.close());
-  return { pixels: image, size: { width: image.displayWidth, height: image.displayHeight } };
+  const size = { width: image.displayWidth, height: image.displayHeight };
+  const stretch = shortEdge(size) - (longEdge(size) * shortEdge(stored)) / longEdge(stored);
+  if (Math.abs(stretch) <= 1 && longEdge(size) >= decodeEdge) return { pixels: image, size };
+  image.close();
+  return null;
 }

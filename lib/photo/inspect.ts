@@ -21,6 +21,8 @@ export interface PhotoInfo {
   /** As stored, before any EXIF turn. */
   size: Size | null;
   mayBeTransparent: boolean;
+  /** The whole file, if inspection read it all, so that a decoder need not read it again. */
+  bytes?: Uint8Array;
 }
 
 export function damagedPhoto(): Problem {
@@ -55,10 +57,14 @@ export async function inspectPhoto(uri: string): Promise<PhotoInfo> {
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new Problem(`This photo is too large. The limit is ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
   }
-  if (width * height === 0 || (bytes.length === byteCount && isCutShort(type, bytes))) {
-    throw damagedPhoto();
-  }
-  return { type, size: { width, height }, mayBeTransparent: mayBeTransparent(type, bytes) };
+  const whole = bytes.length === byteCount ? bytes : undefined;
+  if (width * height === 0 || (whole && isCutShort(type, whole))) throw damagedPhoto();
+  return {
+    type,
+    size: { width, height },
+    mayBeTransparent: mayBeTransparent(type, bytes),
+    bytes: whole,
+  };
 }
 
 function mayBeTransparent(type: string, bytes: Uint8Array): boolean {
