@@ -8,7 +8,8 @@ let shared: AudioContext | undefined;
 /** A decoded Web Audio buffer sounds in half the time that an audio element needs. */
 function output(): AudioContext {
   if (shared) return shared;
-  const context = new AudioContext({ latencyHint: "interactive" });
+  // The shortest buffer that the browser offers is enough for playing one recording.
+  const context = new AudioContext({ latencyHint: 0 });
   // Browsers keep sound off until a touch, and switch it off again after an interruption.
   for (const type of ["pointerdown", "pointerup", "keydown"]) {
     addEventListener(type, () => context.state !== "running" && void context.resume(), true);
