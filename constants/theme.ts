@@ -3,6 +3,7 @@ export const palette = {
   white: "#FFFFFF",
   field: "#F4F2ED",
   stone: "#EAE8E3",
+  edge: "#D0CDC6",
   outline: "#85827C",
   muted: "#5F5C58",
   charcoal: "#3E3C3C",

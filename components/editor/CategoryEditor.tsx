@@ -2,7 +2,6 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Field } from "@/components/ui/Field";
 import { FormScreen } from "@/components/ui/FormScreen";
@@ -15,6 +14,7 @@ import { categoryNameProblem, tidyText } from "@/lib/model/text";
 import { type CategoryFields, deleteRecord, saveCategory, useBoard } from "@/stores/board";
 import { ask } from "@/stores/messages";
 
+import { DeleteButton } from "./DeleteButton";
 import { Position } from "./Position";
 import { SaveBar } from "./SaveBar";
 import { useLeaveGuard } from "./useLeaveGuard";
@@ -113,14 +113,7 @@ export function CategoryEditor(): ReactElement {
         </Wrap>
       </Section>
       {id && <Position id={id} among={categories} />}
-      {id && (
-        <Button
-          title="Delete"
-          icon="trash-outline"
-          tone="danger"
-          onPress={() => submit(() => confirmDelete(id))}
-        />
-      )}
+      {id && <DeleteButton onPress={() => submit(() => confirmDelete(id))} />}
     </FormScreen>
   );
 }

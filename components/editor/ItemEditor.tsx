@@ -1,7 +1,6 @@
 import { Redirect } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
 
-import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { Section } from "@/components/ui/Section";
@@ -16,6 +15,7 @@ import { announceFailure, ask } from "@/stores/messages";
 import { useOpenItems } from "@/stores/view";
 
 import { CategoryChoice } from "./CategoryChoice";
+import { DeleteButton } from "./DeleteButton";
 import { PhotoPanel } from "./PhotoPanel";
 import { Position } from "./Position";
 import { SaveBar } from "./SaveBar";
@@ -107,14 +107,7 @@ function ItemForm({ draft, changed }: { draft: Draft; changed: boolean }): React
       </Section>
       <CategoryChoice chosenIds={content.categoryIds} />
       {!isNew && <Position id={itemId} among={neighbours} />}
-      {!isNew && (
-        <Button
-          title="Delete"
-          icon="trash-outline"
-          tone="danger"
-          onPress={() => submit(() => confirmDelete(itemId))}
-        />
-      )}
+      {!isNew && <DeleteButton onPress={() => submit(() => confirmDelete(itemId))} />}
     </FormScreen>
   );
 }

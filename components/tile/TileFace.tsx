@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   face: {
     overflow: "hidden",
     borderWidth: BORDER,
-    borderColor: palette.stone,
+    borderColor: palette.edge,
     borderRadius: radii.card,
     backgroundColor: palette.white,
   },
