@@ -1,7 +1,7 @@
-import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { Photo } from "@/components/tile/Photo";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { MAX_FRAMING_ZOOM } from "@/constants/limits";
 import { palette } from "@/constants/theme";
@@ -54,6 +54,7 @@ export function Framer({
 
   // Laid out once at full zoom and then only transformed, so that it stays sharp and is decoded once.
   const full = placeBehind({ ...framing, zoom: MAX_FRAMING_ZOOM }, shape, side);
+  const fullSize = { width: full.width, height: full.height };
   const place = placeBehind(framing, shape, side);
   const transform = [
     { translateX: place.x - (full.width - place.width) / 2 },
@@ -101,17 +102,16 @@ export function Framer({
       {uri ? (
         <PinchAndPan onPinch={zoom} onPan={({ x, y }) => pan({ x: x / side, y: y / side })}>
           <View style={[styles.turntable, { transform: [{ rotate: `${framing.turns * 90}deg` }] }]}>
-            <Image
-              source={{ uri }}
-              accessibilityLabel="Photo to frame"
-              contentFit="cover"
-              cachePolicy="none"
-              loading="eager"
-              draggable={false}
-              onLoad={({ source }) => setShape((known) => (known === SQUARE ? source : known))}
-              onError={onUnreadable}
-              style={[styles.photo, { width: full.width, height: full.height, transform }]}
-            />
+            <View style={[styles.photo, fullSize, { transform }]}>
+              <Photo
+                uri={uri}
+                size={fullSize}
+                name="Photo to frame"
+                temporary
+                onLoad={(loaded) => setShape((known) => (known === SQUARE ? loaded : known))}
+                onError={onUnreadable}
+              />
+            </View>
           </View>
         </PinchAndPan>
       ) : (

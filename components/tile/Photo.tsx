@@ -3,7 +3,16 @@ import type { ReactElement } from "react";
 
 import type { PhotoProps } from "./Photo.types";
 
-export function Photo({ uri, size, onError }: PhotoProps): ReactElement {
-  // The file is on the device already; a second copy on disk would outlive its deletion.
-  return <Image source={{ uri }} cachePolicy="memory" onError={onError} style={size} />;
+export function Photo({ uri, size, name, temporary, onLoad, onError }: PhotoProps): ReactElement {
+  return (
+    <Image
+      source={{ uri }}
+      accessibilityLabel={name}
+      // The file is on the device already; a second copy on disk would outlive its deletion.
+      cachePolicy={temporary ? "none" : "memory"}
+      onLoad={({ source }) => onLoad?.(source)}
+      onError={onError}
+      style={size}
+    />
+  );
 }

@@ -14,6 +14,9 @@ import type { CameraFault, CameraFeedProps } from "./camera.types";
 
 const FAULTS: Record<string, CameraFault> = { NotAllowedError: "denied", NotFoundError: "absent" };
 
+/** Only the viewfinder's square is asked for, since pixels beside it slow the shutter. */
+const SIDE = 1440;
+
 /** The prompt comes when the feed opens the camera. */
 export async function cameraAllowed(_mayPrompt: boolean): Promise<boolean> {
   return (await browserPermission("camera")) !== "denied";
@@ -38,7 +41,7 @@ export function CameraFeed({
     let open = true;
     const facingMode = facing === "front" ? "user" : "environment";
     const opening = navigator.mediaDevices.getUserMedia({
-      video: { facingMode, width: 1920, height: 1440 },
+      video: { facingMode, width: SIDE, height: SIDE },
     });
     opening.then(
       (stream) => {

@@ -38,6 +38,7 @@ async function decodeSmaller({ uri, info, decodeEdge }: RenderJob): Promise<Deco
   const decoder = new ImageDecoder({
     type: "image/jpeg",
     data: bytes ?? (await blobAt(uri)).stream(),
+    transfer: bytes && [bytes.buffer as ArrayBuffer],
     desiredWidth: side,
     desiredHeight: side,
   });
