@@ -266,6 +266,38 @@ test("a full disk refuses a new photo and take by name, and the saved ones stay"
   expect(await storedFiles(page)).toEqual(files);
 });
 
+test("a shot and a take that a full disk refused are added once there is room", async ({
+  page,
+}) => {
+  await openBoard(page);
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.makeRoom = () => (IDBObjectStore.prototype.put = put);
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("", "QuotaExceededError");
+    };
+  });
+  await edit(page, "Add picture");
+  for (const name of ["Take photo", "Shutter", "Use photo", "Record"]) {
+    await button(page, name).click();
+  }
+  await expect(page.getByRole("timer")).toHaveText("0:02");
+  await button(page, "Save").click();
+  await expect(alert(page, "out of space")).toHaveCount(2);
+
+  await page.evaluate(() => window.makeRoom());
+  await button(page, "Try again").last().click();
+  await expect(button(page, "Play recording")).toBeVisible();
+  await button(page, "Try again").click();
+  await expect(button(page, "Frame photo")).toBeVisible();
+  await button(page, "Save").click();
+  await button(page, "Done").click();
+  await button(page, "picture").press("Enter");
+  await expect.poll(() => sounds(page)).toHaveLength(1);
+  expect((await lengths(page))[0]).toBeGreaterThanOrEqual(2);
+  await expectTidy(page);
+});
+
 test("a missing recording is explained to the caregiver, and the rest speaks", async ({ page }) => {
   const files = await boardFiles([{ label: "old", seconds: 9 }, { label: "new" }]);
   delete files[Object.keys(files).find((path) => path.endsWith(".webm"))];

@@ -56,23 +56,19 @@ interface NewFile {
   preload?(path: string): Promise<unknown>;
 }
 
-/** Adds a temporary file to the draft that asked for it, if that draft is still open. */
+/** Adds a temporary file to the draft that asked for it. Resolves to false if that has closed. */
 export async function addToDraft(
   turn: Turn,
   itemId: string,
   file: NewFile,
   withFile: (draft: Draft, path: string) => Draft,
-): Promise<void> {
-  try {
-    const path = await turn.addMedia(file.uri, file.extension);
-    await file.preload?.(path);
-    const draft = currentDraft();
-    if (draft?.itemId === itemId) await replaceDraft(turn, withFile(draft, path));
-    else await turn.release([path]);
-  } catch (error) {
-    files.discard(file.uri);
-    throw error;
-  }
+): Promise<boolean> {
+  const path = await turn.addMedia(file.uri, file.extension);
+  await file.preload?.(path);
+  const draft = currentDraft();
+  if (draft?.itemId === itemId) await replaceDraft(turn, withFile(draft, path));
+  else await turn.release([path]);
+  return currentDraft()?.itemId === itemId;
 }
 
 export function discardDraft(): Promise<void> {

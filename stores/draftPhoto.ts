@@ -11,6 +11,7 @@ import { files } from "@/lib/storage/files";
 import type { Turn } from "@/lib/storage/library";
 
 import { beginErrand } from "./access";
+import { storeOrAwaitRoom } from "./awaitingRoom";
 import { library } from "./board";
 import { addToDraft, ORIGINALS } from "./draft";
 import { currentDraft, setDraft } from "./draftState";
@@ -78,16 +79,17 @@ async function importOriginal(
   framing: Framing | null,
   signal: AbortSignal,
 ): Promise<void> {
-  try {
-    if (signal.aborted) return;
+  const retry = (): void => void takeInPhoto(uri, framing);
+  await storeOrAwaitRoom("photo", { uri, retry }, async () => {
+    if (signal.aborted) return false;
     usePhotoWork.setState({ stage: "preparing" });
     const photo = await shrinkPhoto(uri, framing, signal);
-    await library.change(async (turn) => {
-      if (await show(turn, photo, null, signal)) await keepOriginal(uri, framing);
+    return library.change(async (turn) => {
+      const shown = await show(turn, photo, null, signal);
+      if (shown) await keepOriginal(uri, framing);
+      return shown;
     });
-  } finally {
-    files.discard(uri);
-  }
+  });
 }
 
 async function show(
@@ -97,16 +99,16 @@ async function show(
   signal: AbortSignal,
 ): Promise<boolean> {
   const itemId = currentDraft()?.itemId;
-  if (signal.aborted || !itemId) {
+  try {
+    if (signal.aborted || !itemId) return false;
+    const file = { uri, extension: "jpg", preload: loadPhotoAddress };
+    return await addToDraft(turn, itemId, file, (draft, path) => {
+      usePhotoWork.setState({ stage: "idle" });
+      return { ...draft, original, content: { ...draft.content, photo: { path, width, height } } };
+    });
+  } finally {
     files.discard(uri);
-    return false;
   }
-  const file = { uri, extension: "jpg", preload: loadPhotoAddress };
-  await addToDraft(turn, itemId, file, (draft, path) => {
-    usePhotoWork.setState({ stage: "idle" });
-    return { ...draft, original, content: { ...draft.content, photo: { path, width, height } } };
-  });
-  return currentDraft()?.itemId === itemId;
 }
 
 /** Comes after the preview, since it is large. Without room for it, only framing is lost. */

@@ -7,12 +7,14 @@ import {
   RECORDING_EXTENSION,
   requestMicrophone,
 } from "@/lib/voice/microphone";
-import { recordTake } from "@/lib/voice/record";
+import { recordTake, type Take } from "@/lib/voice/record";
 
 import { beginErrand } from "./access";
+import { storeOrAwaitRoom } from "./awaitingRoom";
 import { library } from "./board";
 import { addToDraft, replaceDraft } from "./draft";
 import { currentDraft } from "./draftState";
+import { announceFailure } from "./messages";
 import { stopSpeaking } from "./speech";
 
 interface RecorderState {
@@ -47,11 +49,13 @@ export function startRecording(): void {
   useRecorder.setState({ stage: "starting", elapsedMs: 0, problem: null });
   const stopper = new AbortController();
   const done = recordInto(itemId, stopper)
-    .then(() => null, explainTake)
-    .then((problem) => {
+    .catch(async (error) => {
+      useRecorder.setState({ problem: await explainTake(error) });
+      return false;
+    })
+    .finally(() => {
       take = null;
-      useRecorder.setState({ stage: "idle", held: false, problem });
-      return problem === null;
+      useRecorder.setState({ stage: "idle", held: false });
     });
   take = { stopper, done };
 }
@@ -70,21 +74,29 @@ export function deleteRecording(): Promise<void> {
   });
 }
 
-async function recordInto(itemId: string, stopper: AbortController): Promise<void> {
+async function recordInto(itemId: string, stopper: AbortController): Promise<boolean> {
   // Android's permission prompt counts as leaving the app.
   if (!(await requestMicrophone().finally(beginErrand()))) {
-    return useRecorder.setState({ denied: true });
+    useRecorder.setState({ denied: true });
+    return false;
   }
   // Left alone, the system would pause the take and resume it on return.
   const stopWatching = onBackground(() => stopper.abort());
-  const { uri, durationMs } = await recordTake(stopper.signal, (elapsedMs) =>
+  const finished = await recordTake(stopper.signal, (elapsedMs) =>
     useRecorder.setState({ stage: "recording", elapsedMs }),
   ).finally(stopWatching);
-  await library.change((turn) =>
-    addToDraft(turn, itemId, { uri, extension: RECORDING_EXTENSION }, (draft, path) => ({
-      ...draft,
-      content: { ...draft.content, voice: { path, durationMs } },
-    })),
+  return storeTake(itemId, finished);
+}
+
+function storeTake(itemId: string, { uri, durationMs }: Take): Promise<boolean> {
+  const retry = (): void => void storeTake(itemId, { uri, durationMs }).catch(announceFailure);
+  return storeOrAwaitRoom("recording", { uri, retry }, () =>
+    library.change((turn) =>
+      addToDraft(turn, itemId, { uri, extension: RECORDING_EXTENSION }, (draft, path) => ({
+        ...draft,
+        content: { ...draft.content, voice: { path, durationMs } },
+      })),
+    ),
   );
 }
 

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { hasChanges } from "@/lib/model/draft";
 import type { Item } from "@/lib/model/records";
 import { unlock, useAccess } from "@/stores/access";
+import { isAwaitingRoom, useAwaitingRoom } from "@/stores/awaitingRoom";
 import { beginDraft, discardDraft } from "@/stores/draft";
 import { currentDraft } from "@/stores/draftState";
 import { announceFailure, ask } from "@/stores/messages";
@@ -10,7 +11,7 @@ import { stopSpeaking } from "@/stores/speech";
 
 /** Offers an unsaved draft before anything can replace it. Resolves to whether the way is clear. */
 async function clearOfDraft(): Promise<boolean> {
-  if (!hasChanges(currentDraft())) return true;
+  if (!hasChanges(currentDraft()) && !isAwaitingRoom(useAwaitingRoom.getState())) return true;
   const discard = await ask({
     title: "You have an unsaved picture",
     message: "Its photo, recording and label were kept.",

@@ -6,6 +6,7 @@ import { FormScreen } from "@/components/ui/FormScreen";
 import { Section } from "@/components/ui/Section";
 import { type Draft, hasChanges } from "@/lib/model/draft";
 import { labelProblem } from "@/lib/model/text";
+import { isAwaitingRoom, useAwaitingRoom } from "@/stores/awaitingRoom";
 import { deleteRecord } from "@/stores/board";
 import { discardDraft, editDraft, saveDraft } from "@/stores/draft";
 import { cancelPhotoWork, usePhotoWork } from "@/stores/draftPhoto";
@@ -71,9 +72,10 @@ function ItemForm({ draft, changed }: { draft: Draft; changed: boolean }): React
   const photoBusy = usePhotoWork((work) => work.stage !== "idle");
   const recording = useRecorder((recorder) => recorder.stage !== "idle");
   const micHeld = useRecorder((recorder) => recorder.held);
+  const awaitingRoom = useAwaitingRoom(isAwaitingRoom);
   const neighbours = useOpenItems();
   const { problem, submit } = useSubmit(
-    useLeaveGuard(changed || photoBusy || recording, abandonDraft),
+    useLeaveGuard(changed || photoBusy || recording || awaitingRoom, abandonDraft),
   );
   const overwriting = recording && initial.voice !== null;
   const isNew = initial.photo === null;

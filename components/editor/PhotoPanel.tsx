@@ -18,6 +18,8 @@ import { visitSystemSettings } from "@/stores/access";
 import { cancelPhotoWork, choosePhoto, usePhotoWork } from "@/stores/draftPhoto";
 import { stopRecording } from "@/stores/draftVoice";
 
+import { NoRoomNotice } from "./NoRoomNotice";
+
 const PROGRESS = { picking: "Waiting for your photo…", preparing: "Preparing photo…" };
 
 /** On a shorter screen the buttons go beside the preview, so that Record stays in sight. */
@@ -109,6 +111,7 @@ export function PhotoPanel({ draft }: { draft: Draft }): ReactElement {
           )}
         </View>
       </View>
+      {stage === "idle" && <NoRoomNotice kind="photo" />}
       {problem && (
         <Notice
           tone="error"

@@ -14,6 +14,7 @@ import { visitSystemSettings } from "@/stores/access";
 import { checkMicrophone, deleteRecording, stopRecording, useRecorder } from "@/stores/draftVoice";
 import { announce, announceFailure } from "@/stores/messages";
 
+import { NoRoomNotice } from "./NoRoomNotice";
 import { RecordButton } from "./RecordButton";
 
 export function VoicePanel({
@@ -89,6 +90,7 @@ export function VoicePanel({
           action={{ title: "Open Settings", onPress: visitSystemSettings }}
         />
       )}
+      {stage === "idle" && <NoRoomNotice kind="recording" />}
       {problem && <Notice tone="error" text={problem} />}
       {hasPhoto && !voice && stage === "idle" && <Notice text="This picture will not speak yet" />}
     </Section>

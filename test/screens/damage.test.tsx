@@ -1,7 +1,15 @@
-import { launch, screen, wait } from "../app";
-import { heard, photoIn, storedFiles, storePictures, tiles } from "../board";
+import { launch, screen, setAppState, wait } from "../app";
+import {
+  filesUnder,
+  heard,
+  lookAtPhotoIn,
+  photoIn,
+  storedFiles,
+  storePictures,
+  tiles,
+} from "../board";
 import { phone } from "../fakes/phone";
-import { choosePhoto, press, record, shootAndAccept, tap, unlock } from "../hands";
+import { choosePhoto, openCamera, press, record, shootAndAccept, tap, unlock } from "../hands";
 
 it.each([
   ["damaged", (text) => text.slice(0, 40), /is damaged/],
@@ -69,4 +77,46 @@ it("keeps the earlier photo and recording when a full disk refuses new ones", as
   expect(photoIn("Photo preview")).toBe(earlier);
   await press("Play recording");
   expect(heard()).toEqual(["first"]);
+});
+
+describe("a shot that a full disk refuses", () => {
+  beforeEach(async () => {
+    await launch();
+    await press("Add first picture");
+    await openCamera();
+    await press("Shutter");
+    await press("Rotate");
+    phone().diskFull = true;
+    await press("Use photo");
+  });
+
+  it("waits, as framed, while the caregiver leaves to free some space", async () => {
+    await press("Try again");
+    expect(screen.getByRole("alert", { name: /out of space/ })).toBeOnTheScreen();
+    await setAppState("background");
+    phone().diskFull = false;
+    await setAppState("active");
+    await unlock();
+    await press("Continue editing");
+    await press("Try again");
+    expect((await lookAtPhotoIn("Photo preview")).corners[0]).toEqual(["blue", "red"]);
+    expect(screen.queryByRole("alert", { name: /out of space/ })).toBeNull();
+    expect(filesUnder(phone().cache)).toEqual([]);
+  });
+
+  it("outlasts a damaged file, and gives way to a newer photo", async () => {
+    phone().diskFull = false;
+    await choosePhoto(Buffer.from("not a photo"));
+    expect(filesUnder(phone().cache)).toHaveLength(1);
+    await choosePhoto();
+    expect(screen.queryByRole("alert", { name: /out of space/ })).toBeNull();
+    expect(filesUnder(phone().cache)).toEqual([]);
+  });
+
+  it("is removed only once the caregiver agrees to discard it", async () => {
+    await press("Back");
+    expect(filesUnder(phone().cache)).toHaveLength(1);
+    await press("Discard");
+    expect(filesUnder(phone().cache)).toEqual([]);
+  });
 });
