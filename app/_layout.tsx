@@ -10,6 +10,7 @@ import { loadFonts } from "@/components/ui/fonts";
 import { Message } from "@/components/ui/Message";
 import { Toast } from "@/components/ui/Toast";
 import { palette } from "@/constants/theme";
+import { recoverPicker } from "@/lib/photo/pick";
 import { useAccess } from "@/stores/access";
 import { launch, useLaunch } from "@/stores/launch";
 
@@ -23,6 +24,7 @@ export default function AppLayout(): ReactElement | null {
   const editing = useAccess((access) => access.editing);
   const waiting = state.phase === "loading";
 
+  useEffect(() => recoverPicker(), []);
   useEffect(() => {
     if (!waiting) hide();
   }, [waiting]);

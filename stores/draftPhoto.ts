@@ -54,7 +54,7 @@ export function choosePhoto(): Promise<void> {
   return work("picking", async (signal) => {
     const endErrand = beginErrand();
     signal.addEventListener("abort", endErrand);
-    const uri = await pickPhoto(signal).catch(explainPicker).finally(endErrand);
+    const uri = await pickPhoto().catch(explainPicker).finally(endErrand);
     if (uri) await importOriginal(uri, null, signal);
   });
 }

@@ -93,4 +93,15 @@ export async function launch({ url = "/", meanwhile } = {}) {
   await wait();
 }
 
+/** Ends the app's screen and makes it again, as Android may while the process lives on. */
+export async function recreateScreen() {
+  const { running } = phone();
+  const reload = (globalThis.expo.reloadAppAsync = jest.fn());
+  running.pickerStranded = running.pickerOpen;
+  await library.cleanup();
+  await library.renderRouter("./app");
+  await wait();
+  if (reload.mock.calls.length > 0) await launch();
+}
+
 afterEach(quit);

@@ -1,33 +1,30 @@
+import { reloadAppAsync } from "expo";
 import {
   getPendingResultAsync,
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
 
-const ORPHAN_POLL_MS = 500;
+let unanswered = 0;
 
 /** A temporary copy of the chosen original, or null. The system picker needs no permission. */
-export function pickPhoto(signal: AbortSignal): Promise<string | null> {
-  let watch: ReturnType<typeof setInterval> | undefined;
-  signal.addEventListener("abort", () => clearInterval(watch));
-  return new Promise<string | null>((resolve, reject) => {
-    openPicker().then(resolve, reject);
-    // If Android ends the app's screen but not its process, that call never answers.
-    watch = setInterval(
-      () => orphanedPick().then((uri) => uri && resolve(uri), reject),
-      ORPHAN_POLL_MS,
-    );
-  }).finally(() => clearInterval(watch));
-}
-
-async function openPicker(): Promise<string | null> {
+export async function pickPhoto(): Promise<string | null> {
+  unanswered++;
   const result = await launchImageLibraryAsync({
     mediaTypes: ["images"],
     // Together these copy the file as it is, so the only lossy save is ours.
     quality: 1,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
-  });
+  }).finally(() => unanswered--);
   return result.assets?.[0]?.uri ?? null;
+}
+
+/**
+ * Call when the app's screen is made. If Android ended the last one behind the picker but kept the
+ * process, expo-image-picker neither answers nor opens again until it is reloaded.
+ */
+export function recoverPicker(): void {
+  if (unanswered > 0) void reloadAppAsync();
 }
 
 /** The photo that was chosen while Android had ended the app behind the picker. */

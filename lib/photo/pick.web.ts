@@ -1,7 +1,7 @@
 import { blobUri } from "@/lib/storage/blobs.web";
 
 /** expo-image-picker's web version judges a file by its name, and loads it before any limit. */
-export function pickPhoto(_signal: AbortSignal): Promise<string | null> {
+export function pickPhoto(): Promise<string | null> {
   const input = document.createElement("input");
   Object.assign(input, { type: "file", accept: "image/*,.heic,.heif", hidden: true });
   document.body.append(input);
@@ -14,6 +14,8 @@ export function pickPhoto(_signal: AbortSignal): Promise<string | null> {
     input.click();
   });
 }
+
+export function recoverPicker(): void {}
 
 export async function orphanedPick(): Promise<string | null> {
   return null;

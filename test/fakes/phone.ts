@@ -46,6 +46,9 @@ export function newProcess() {
     appStateListeners: new Set(),
     backListeners: new Set(),
     awake: false,
+    pickerOpen: false,
+    /** Android's picker outlived the screen that opened it, so each later launch is cancelled. */
+    pickerStranded: false,
   };
 }
 

@@ -12,7 +12,16 @@ function resultFor(bytes) {
   return { canceled: false, assets: [{ uri, width: 0, height: 0 }] };
 }
 
-export const launchImageLibraryAsync = async () => resultFor(await phone().picker.answer());
+export async function launchImageLibraryAsync() {
+  const { running, picker } = phone();
+  if (running.pickerStranded) return resultFor(null);
+  running.pickerOpen = true;
+  try {
+    return resultFor(await picker.answer());
+  } finally {
+    running.pickerOpen = false;
+  }
+}
 
 export async function getPendingResultAsync() {
   const { orphan } = phone().picker;

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import sharp from "sharp";
 
-import { happen, launch, screen, setAppState, wait } from "../app";
+import { happen, launch, recreateScreen, screen, setAppState, wait } from "../app";
 import { filesUnder, heard, lookAtPhotoIn, photoIn } from "../board";
 import { phone } from "../fakes/phone";
 import { button, choosePhoto, press, record, type, unlock } from "../hands";
@@ -168,13 +168,23 @@ it.each([
   expect(heard()).toEqual(["hello"]);
 });
 
-it("collects the pick when the system ended only the screen behind the picker", async () => {
+it("keeps the draft and a working picker after only the screen was ended behind it", async () => {
+  await record("hello");
+  const { running } = phone();
+  await recreateScreen();
+  expect(phone().running).toBe(running);
+
+  await press("Add picture");
+  await press("Continue editing");
   phone().picker.answer = () => new Promise(() => {});
   await press("Choose from library");
-  phone().picker.orphan = await aPhoto(200, 100);
-  await wait(1000);
+  await recreateScreen();
+  await unlock();
+  await press("Continue editing");
+  await choosePhoto(await aPhoto(200, 100));
   expect((await lookAtPhotoIn(PREVIEW)).width).toBe(200);
-  expect(button("Save")).toBeEnabled();
+  await press("Play recording");
+  expect(heard()).toEqual(["hello"]);
 });
 
 it("frames a library photo from its original, so that the cut stays sharp", async () => {
