@@ -18,5 +18,7 @@ export const MAX_PHOTO_MEGABYTES = 100;
 export const MAX_PHOTO_MEGAPIXELS = 250;
 export const MAX_FRAMING_ZOOM = 3;
 
+/** A contact that stays this long on a button that removes something is a resting hand. */
+export const RESTING_HAND_MS = 1000;
 export const GATE_HOLD_MS = 2000;
 export const EDIT_IDLE_MS = 120_000;

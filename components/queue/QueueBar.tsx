@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SteadyButton } from "@/components/touch/SteadyButton";
 import { Glyph } from "@/components/ui/Glyph";
 import { onDemand } from "@/components/ui/onDemand";
+import { RESTING_HAND_MS } from "@/constants/limits";
 import { palette, radii } from "@/constants/theme";
 import { useBoard } from "@/stores/board";
 import { setQueue, useQueue } from "@/stores/queue";
@@ -31,7 +32,7 @@ export function QueueBar({ upright }: { upright: boolean }): ReactElement {
         disabled={empty}
         onPress={() => setQueue([])}
         // It lies in the corner where a palm rests.
-        touch={{ deliberate: true }}
+        touch={{ deliberate: true, holdMs: RESTING_HAND_MS }}
         style={styles.clear}
       >
         <Glyph name="trash-outline" />

@@ -5,6 +5,7 @@ import { Highlight } from "@/components/tile/Highlight";
 import { StoredPhotoView } from "@/components/tile/StoredPhotoView";
 import { SteadyButton } from "@/components/touch/SteadyButton";
 import { Glyph } from "@/components/ui/Glyph";
+import { RESTING_HAND_MS } from "@/constants/limits";
 import { palette, radii } from "@/constants/theme";
 import { BAR_HEIGHT } from "@/lib/model/grid";
 import { photoOf } from "@/lib/model/records";
@@ -43,7 +44,7 @@ export function QueueThumbnail({ entry, Handle = View }: QueueThumbnailProps): R
           name={`Remove ${spokenName(item.label)} from queue`}
           onPress={() => removeFromQueue(entry.key)}
           // One place for all, since the next × slides under the finger.
-          touch={{ place: "remove", deliberate: true }}
+          touch={{ place: "remove", deliberate: true, holdMs: RESTING_HAND_MS }}
           style={styles.remove}
         >
           <View style={styles.cross}>

@@ -22,12 +22,21 @@ beforeEach(async () => {
   await launch();
 });
 
-it("is not cleared by a palm that rests on the bin", async () => {
-  await queue("want");
-  await fingerOn("Clear queue");
-  await wait(2000);
-  expect(entries()).toHaveLength(1);
-});
+it.each(["Clear queue", "Remove want from queue"])(
+  "loses nothing to a palm that rests on %s and lifts, unlike a slow press",
+  async (name) => {
+    await queue("want");
+    for (const [restMs, left] of [
+      [2000, 1],
+      [800, 0],
+    ]) {
+      const hand = await fingerOn(name);
+      await wait(restMs);
+      await hand.lift();
+      expect(entries()).toHaveLength(left);
+    }
+  },
+);
 
 it("plays its entries in order, highlighting each, with a gap between them", async () => {
   await queue("want", "juice", "want");
