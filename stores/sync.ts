@@ -14,11 +14,14 @@ import { storeSettings, useSettings } from "./settings";
 import { showSyncState } from "./syncState";
 
 const KEY = "sync";
+const REREAD_MS = 5000;
 
 let agree = (): void => {};
 
 async function connect(): Promise<void> {
   const saved = await readPreference(KEY, savedStateSchema);
+  // Starting afresh would forget which account the pictures belong to.
+  if (saved === undefined) return void setTimeout(connect, REREAD_MS);
   const engine = new BackupEngine(
     {
       store: platformStore(),
@@ -39,8 +42,7 @@ async function connect(): Promise<void> {
     if (engine.noteRecords()) requestRun();
   });
   useSettings.subscribe(() => {
-    engine.noteSettings();
-    requestRun();
+    if (engine.noteSettings()) requestRun();
   });
   onForeground(() => {
     engine.recheckMedia();

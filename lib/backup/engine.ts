@@ -51,13 +51,15 @@ export class BackupEngine {
     return changed.length > 0;
   }
 
-  noteSettings(): void {
+  /** Call after the settings change. False if the change came from the store. */
+  noteSettings(): boolean {
     // A stamp stored ahead of the restored settings would, after a stop, pass the defaults as chosen.
-    if (this.restoringSettings) return;
+    if (this.restoringSettings) return false;
     const stamp = stampDigits(this.host.now());
     const last = this.state.settingsStamp ?? "0";
     this.state.settingsStamp = stamp > last ? stamp : String(BigInt(last) + 1n).padStart(17, "0");
     this.addPending([SETTINGS_ID]);
+    return true;
   }
 
   /** Has the next run look for lost media files, which is too slow to do after every save. */

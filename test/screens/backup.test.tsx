@@ -94,4 +94,32 @@ if (onIOS) {
     expect(screen.getByText("Up to date")).toBeOnTheScreen();
     expect(await mockICloud.list("grandparent")).toHaveLength(3);
   });
+
+  it("still knows its account after a launch that cannot read the sync state", async () => {
+    storePictures(["dog"]);
+    await launchIntoSettings();
+    mockICloud.signedIn = "grandparent";
+    await launch({ meanwhile: () => (phone().preferencesLocked = true) });
+    phone().preferencesLocked = false;
+    await unlock();
+    await press("Settings");
+    await wait(2 * BACKUP_MS);
+    expect(screen.getByRole("button", { name: "Use this iCloud account" })).toBeOnTheScreen();
+    expect(await mockICloud.list("grandparent")).toEqual([]);
+  });
+
+  it("waits before trying again when restored settings cannot be stored", async () => {
+    storePictures(["dog"]);
+    await launchIntoSettings();
+    await launch({ meanwhile: replacePhone });
+    const { preferences } = phone();
+    let attempts = 0;
+    preferences.set = (key, value) => {
+      if (key !== "settings") return Map.prototype.set.call(preferences, key, value);
+      attempts++;
+      throw new Error("database or disk is full");
+    };
+    await wait(BACKUP_MS);
+    expect(attempts).toBe(1);
+  });
 }
