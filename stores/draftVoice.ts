@@ -1,7 +1,9 @@
 import { create } from "zustand";
 
 import { onBackground } from "@/lib/device/appState";
+import type { Draft } from "@/lib/model/draft";
 import { explain, isDiskFull, Problem } from "@/lib/model/problem";
+import { type Voice, voiceOf } from "@/lib/model/records";
 import {
   microphonePermission,
   RECORDING_EXTENSION,
@@ -11,7 +13,7 @@ import { recordTake, type Take } from "@/lib/voice/record";
 
 import { beginErrand } from "./access";
 import { storeOrAwaitRoom } from "./awaitingRoom";
-import { library } from "./board";
+import { library, storedItem } from "./board";
 import { addToDraft, replaceDraft } from "./draft";
 import { currentDraft } from "./draftState";
 import { announceFailure } from "./messages";
@@ -22,6 +24,8 @@ interface RecorderState {
   elapsedMs: number;
   /** A finger is holding the button. */
   held: boolean;
+  /** The caregiver ended or played the last take, so it is no accident. */
+  intended: boolean;
   denied: boolean;
   problem: string | null;
 }
@@ -30,6 +34,7 @@ export const useRecorder = create<RecorderState>(() => ({
   stage: "idle",
   elapsedMs: 0,
   held: false,
+  intended: false,
   denied: false,
   problem: null,
 }));
@@ -46,7 +51,7 @@ export function startRecording(): void {
   const itemId = currentDraft()?.itemId;
   if (take || !itemId) return;
   stopSpeaking();
-  useRecorder.setState({ stage: "starting", elapsedMs: 0, problem: null });
+  useRecorder.setState({ stage: "starting", elapsedMs: 0, intended: false, problem: null });
   const stopper = new AbortController();
   const done = recordInto(itemId, stopper)
     .catch(async (error) => {
@@ -66,11 +71,32 @@ export async function stopRecording(): Promise<boolean> {
   return take?.done ?? true;
 }
 
+export function noteIntended(): void {
+  useRecorder.setState({ intended: true });
+}
+
+/** The saved recording that saving this draft would remove. */
+export function displacedVoice(draft: Draft | null): Voice | null {
+  if (!draft || draft.content.voice?.path === draft.initial.voice?.path) return null;
+  const saved = storedItem(draft.itemId);
+  const voice = saved && !saved.deleted ? voiceOf(saved) : null;
+  return voice?.path === draft.content.voice?.path ? null : voice;
+}
+
 export function deleteRecording(): Promise<void> {
+  return changeVoice(() => null);
+}
+
+export function restoreRecording(): Promise<void> {
+  return changeVoice((draft) => displacedVoice(draft) ?? draft.content.voice);
+}
+
+function changeVoice(voiceFor: (draft: Draft) => Voice | null): Promise<void> {
   stopSpeaking();
   return library.change(async (turn) => {
     const draft = currentDraft();
-    if (draft) await replaceDraft(turn, { ...draft, content: { ...draft.content, voice: null } });
+    if (!draft) return;
+    await replaceDraft(turn, { ...draft, content: { ...draft.content, voice: voiceFor(draft) } });
   });
 }
 

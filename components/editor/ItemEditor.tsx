@@ -10,8 +10,8 @@ import { isAwaitingRoom, useAwaitingRoom } from "@/stores/awaitingRoom";
 import { deleteRecord } from "@/stores/board";
 import { discardDraft, editDraft, saveDraft } from "@/stores/draft";
 import { cancelPhotoWork, usePhotoWork } from "@/stores/draftPhoto";
-import { useDraft } from "@/stores/draftState";
-import { stopRecording, useRecorder } from "@/stores/draftVoice";
+import { currentDraft, useDraft } from "@/stores/draftState";
+import { displacedVoice, stopRecording, useRecorder } from "@/stores/draftVoice";
 import { announceFailure, ask } from "@/stores/messages";
 import { useOpenItems } from "@/stores/view";
 
@@ -38,19 +38,22 @@ async function abandonDraft(): Promise<void> {
   await discardDraft().catch(announceFailure);
 }
 
-/** A take that is still running may have been started by accident. */
-function confirmOverwrite(): Promise<boolean> {
+/** A take that the caregiver neither ended nor played may have been started by accident. */
+async function mayReplaceVoice(): Promise<boolean> {
+  const draft = currentDraft();
+  if (!draft?.content.voice || !displacedVoice(draft) || useRecorder.getState().intended)
+    return true;
   return ask({
     title: "Replace the saved recording?",
-    message: "The microphone was still on. The earlier recording cannot be brought back.",
+    message: "You have not played the new one. The earlier recording cannot be brought back.",
     cancel: "Not yet",
     confirm: "Replace",
     destructive: true,
   });
 }
 
-async function save(overwriting: boolean): Promise<boolean> {
-  if (!(await stopRecording()) || (overwriting && !(await confirmOverwrite()))) return false;
+async function save(): Promise<boolean> {
+  if (!(await stopRecording()) || !(await mayReplaceVoice())) return false;
   await saveDraft();
   return true;
 }
@@ -77,7 +80,6 @@ function ItemForm({ draft, changed }: { draft: Draft; changed: boolean }): React
   const { problem, submit } = useSubmit(
     useLeaveGuard(changed || photoBusy || recording || awaitingRoom, abandonDraft),
   );
-  const overwriting = recording && initial.voice !== null;
   const isNew = initial.photo === null;
   const tooLong = labelProblem(content.label);
 
@@ -86,18 +88,12 @@ function ItemForm({ draft, changed }: { draft: Draft; changed: boolean }): React
   return (
     <FormScreen
       title={isNew ? "New picture" : "Edit picture"}
-      footer={
-        <SaveBar
-          problem={problem}
-          disabled={photoBusy}
-          onSave={() => submit(() => save(overwriting))}
-        />
-      }
+      footer={<SaveBar problem={problem} disabled={photoBusy} onSave={() => submit(save)} />}
       // Scrolling would take over a drifting thumb, and end the take in mid-word.
       scrollEnabled={!micHeld}
     >
       <PhotoPanel draft={draft} />
-      <VoicePanel voice={content.voice} hasPhoto={content.photo !== null} />
+      <VoicePanel draft={draft} />
       <Section title="Label">
         <Field
           name="Label"

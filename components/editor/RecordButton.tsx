@@ -2,12 +2,17 @@ import { type ReactElement, useRef } from "react";
 
 import { RoundButton } from "@/components/ui/RoundButton";
 import { palette } from "@/constants/theme";
-import { startRecording, stopRecording, useRecorder } from "@/stores/draftVoice";
+import { noteIntended, startRecording, stopRecording, useRecorder } from "@/stores/draftVoice";
 
 /** Long enough that a finger passing over to scroll the form records nothing. */
 const HOLD_MS = 250;
 /** A press shorter than this was a slow tap, so the take goes on after it. */
 const SLOW_TAP_MS = 600;
+
+function finishTake(): void {
+  noteIntended();
+  void stopRecording();
+}
 
 /** A tap starts a take and another ends it; a hold records for as long as it lasts. */
 export function RecordButton({ again }: { again: boolean }): ReactElement {
@@ -15,7 +20,7 @@ export function RecordButton({ again }: { again: boolean }): ReactElement {
   const denied = useRecorder((recorder) => recorder.denied);
   const heldSince = useRef<number | null>(null);
 
-  const toggle = (): void => (active ? void stopRecording() : startRecording());
+  const toggle = (): void => (active ? finishTake() : startRecording());
 
   function hold(): void {
     toggle();
@@ -25,7 +30,7 @@ export function RecordButton({ again }: { again: boolean }): ReactElement {
   }
 
   function release(): void {
-    if (heldSince.current && Date.now() - heldSince.current >= SLOW_TAP_MS) void stopRecording();
+    if (heldSince.current && Date.now() - heldSince.current >= SLOW_TAP_MS) finishTake();
     heldSince.current = null;
     useRecorder.setState({ held: false });
   }

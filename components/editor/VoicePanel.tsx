@@ -7,23 +7,27 @@ import { Section } from "@/components/ui/Section";
 import { Words } from "@/components/ui/Words";
 import { palette } from "@/constants/theme";
 import { onForeground } from "@/lib/device/appState";
+import type { Draft } from "@/lib/model/draft";
 import type { Voice } from "@/lib/model/records";
 import { clockText } from "@/lib/model/text";
 import { hush, prepareVoices, say } from "@/lib/voice/speaker";
 import { visitSystemSettings } from "@/stores/access";
-import { checkMicrophone, deleteRecording, stopRecording, useRecorder } from "@/stores/draftVoice";
+import {
+  checkMicrophone,
+  deleteRecording,
+  displacedVoice,
+  noteIntended,
+  restoreRecording,
+  stopRecording,
+  useRecorder,
+} from "@/stores/draftVoice";
 import { announce, announceFailure } from "@/stores/messages";
 
 import { NoRoomNotice } from "./NoRoomNotice";
 import { RecordButton } from "./RecordButton";
 
-export function VoicePanel({
-  voice,
-  hasPhoto,
-}: {
-  voice: Voice | null;
-  hasPhoto: boolean;
-}): ReactElement {
+export function VoicePanel({ draft }: { draft: Draft }): ReactElement {
+  const { voice, photo } = draft.content;
   const { stage, elapsedMs, denied, problem } = useRecorder();
   const [playing, setPlaying] = useState(false);
   const kept = stage === "idle" ? voice : null;
@@ -43,6 +47,7 @@ export function VoicePanel({
 
   function play(recording: Voice): void {
     setPlaying(true);
+    noteIntended();
     say(recording, (ending) => {
       setPlaying(false);
       if (ending === "failed") announce("This recording is missing or damaged. Record it again.");
@@ -92,7 +97,16 @@ export function VoicePanel({
       )}
       {stage === "idle" && <NoRoomNotice kind="recording" />}
       {problem && <Notice tone="error" text={problem} />}
-      {hasPhoto && !voice && stage === "idle" && <Notice text="This picture will not speak yet" />}
+      {photo && !voice && stage === "idle" && <Notice text="This picture will not speak yet" />}
+      {stage === "idle" && displacedVoice(draft) && (
+        <Notice
+          text="Saving will remove the earlier recording."
+          action={{
+            title: "Bring it back",
+            onPress: () => restoreRecording().catch(announceFailure),
+          }}
+        />
+      )}
     </Section>
   );
 }

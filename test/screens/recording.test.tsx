@@ -93,22 +93,51 @@ it("keeps the form from scrolling away with a thumb that holds the button", asyn
   expect(stillForms()).toBe(before);
 });
 
-it("asks before a take that is still running replaces a saved recording", async () => {
-  await choosePhoto();
-  await record("grandmother");
-  await press("Save");
-  const saved = storedRecords();
-  await tap("picture");
-  await startRecording("room noise");
-  await wait(1000);
-  await press("Save");
-  await press("Not yet");
-  await press("Back");
-  await press("Discard");
-  expect(storedRecords()).toEqual(saved);
-  await press("Done");
-  await tap("picture");
-  expect(heard()).toEqual(["grandmother"]);
+describe("a saved recording", () => {
+  async function expectTileToSay(words) {
+    await press("Done");
+    phone().heard = [];
+    await tap("picture");
+    expect(heard()).toEqual([words]);
+    expect(storedFiles("media")).toHaveLength(2);
+  }
+
+  beforeEach(async () => {
+    await choosePhoto();
+    await record("grandmother");
+    await press("Save");
+    await tap("picture");
+  });
+
+  it.each([
+    ["is still running", () => {}],
+    ["reached the limit", () => wait(31_000)],
+    ["ended when the library opened", choosePhoto],
+  ])("is not replaced unasked by a take that %s", async (_, goOn) => {
+    await startRecording("room noise");
+    await wait(1000);
+    await goOn();
+    for (const name of ["Save", "Not yet", "Save", "Not yet", "Bring it back", "Save"]) {
+      await press(name);
+    }
+    await expectTileToSay("grandmother");
+  });
+
+  it.each([
+    ["ended", ["Stop recording", "Save"]],
+    ["played", ["Save", "Not yet", "Play recording", "Save"]],
+    ["confirmed", ["Save", "Replace"]],
+  ])("gives way to a take that the caregiver %s", async (_, presses) => {
+    await startRecording("hello");
+    await wait(1000);
+    for (const name of presses) await press(name);
+    await expectTileToSay("hello");
+  });
+
+  it("can be brought back after Delete recording", async () => {
+    for (const name of ["Delete recording", "Bring it back", "Save"]) await press(name);
+    await expectTileToSay("grandmother");
+  });
 });
 
 it("keeps an unsaved take through a launch that cannot read the draft", async () => {
