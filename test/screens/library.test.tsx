@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import sharp from "sharp";
 
-import { happen, launch, recreateScreen, screen, setAppState, wait } from "../app";
+import { happen, launch, recreateScreen, screen, setAppState } from "../app";
 import { filesUnder, heard, lookAtPhotoIn, photoIn } from "../board";
 import { phone } from "../fakes/phone";
 import { button, choosePhoto, press, record, type, unlock } from "../hands";
