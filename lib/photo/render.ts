@@ -2,7 +2,9 @@ import {
   ImageManipulator,
   type ImageManipulatorContext,
   type ImageRef,
+  type ImageResult,
   SaveFormat,
+  type SaveOptions,
 } from "expo-image-manipulator";
 
 import { PHOTO_QUALITY } from "@/constants/limits";
@@ -10,7 +12,18 @@ import { cutRect } from "@/lib/model/framing";
 import { shrunkTo } from "@/lib/model/geometry";
 import { files, writeScratch } from "@/lib/storage/files";
 
+import { inspectPhoto } from "./inspect";
 import type { RenderedPhoto, RenderJob } from "./render.types";
+
+/** On a full disk Android reports success and leaves part of a file. */
+async function saveWhole(image: ImageRef, options: SaveOptions): Promise<ImageResult> {
+  const saved = await image.saveAsync(options);
+  await inspectPhoto(saved.uri).catch(() => {
+    files.discard(saved.uri);
+    throw new Error("No space for the whole photo");
+  });
+  return saved;
+}
 
 export async function renderPhoto(job: RenderJob): Promise<RenderedPhoto> {
   const { uri, info, framing, longEdge, decodeEdge: edge, signal } = job;
@@ -27,7 +40,7 @@ export async function renderPhoto(job: RenderJob): Promise<RenderedPhoto> {
 
   /** Neither phone fills transparency when it saves a JPEG, and Android turns it black. */
   async function onWhite(image: ImageRef): Promise<ImageRef> {
-    const png = await image.saveAsync({ format: SaveFormat.PNG });
+    const png = await saveWhole(image, { format: SaveFormat.PNG });
     scratchFiles.push(png.uri);
     // Loaded on demand, so that launch does not wait for a PNG codec.
     const { flattenPng } = await import("./flatten");
@@ -48,7 +61,7 @@ export async function renderPhoto(job: RenderJob): Promise<RenderedPhoto> {
       image = await render(framing.turns ? context.rotate(90 * framing.turns) : context);
     }
     if (info.mayBeTransparent) image = await onWhite(image);
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+    return await saveWhole(image, { format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
   } finally {
     for (const object of nativeObjects) object.release();
     scratchFiles.forEach(files.discard);

@@ -2,6 +2,7 @@
 // `resize` distorts, and a JPEG is saved with its transparency turned black.
 import { randomUUID } from "node:crypto";
 
+import { Platform } from "react-native";
 import sharp from "sharp";
 
 import { placeFile } from "./fileSystem";
@@ -38,7 +39,11 @@ class ImageRef extends NativeObject {
     if (format === "png") image.png();
     else image.flatten({ background: "black" }).jpeg({ quality: Math.round(compress * 100) });
     const bytes = await onThread(image.toBuffer());
-    const uri = placeFile(`${phone().cache}ImageManipulator/${randomUUID()}.${format}`, bytes);
+    const uri = `${phone().cache}ImageManipulator/${randomUUID()}.${format}`;
+    // The Kotlin drops the result of Bitmap.compress, which is how a failed write is reported.
+    if (phone().diskFull && Platform.OS === "android") {
+      phone().disk.set(uri, bytes.subarray(0, bytes.length / 2));
+    } else placeFile(uri, bytes);
     return { uri, width: this.width, height: this.height };
   }
 }
