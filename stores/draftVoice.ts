@@ -1,7 +1,7 @@
 import { create } from "zustand";
 
 import { onBackground } from "@/lib/device/appState";
-import type { Draft } from "@/lib/model/draft";
+import { type Draft, draftChanges } from "@/lib/model/draft";
 import { explain, isDiskFull, Problem } from "@/lib/model/problem";
 import { type Voice, voiceOf } from "@/lib/model/records";
 import {
@@ -77,7 +77,7 @@ export function noteIntended(): void {
 
 /** The saved recording that saving this draft would remove. */
 export function displacedVoice(draft: Draft | null): Voice | null {
-  if (!draft || draft.content.voice?.path === draft.initial.voice?.path) return null;
+  if (!draft || draftChanges(draft).voice === undefined) return null;
   const saved = storedItem(draft.itemId);
   const voice = saved && !saved.deleted ? voiceOf(saved) : null;
   return voice?.path === draft.content.voice?.path ? null : voice;

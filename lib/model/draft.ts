@@ -39,7 +39,7 @@ export function draftMedia(draft: Draft | null): string[] {
 }
 
 /** Only what the caregiver changed, so that a change from another device is not undone. */
-function draftChanges({ initial, content }: Draft): Partial<DraftContent> {
+export function draftChanges({ initial, content }: Draft): Partial<DraftContent> {
   const membership = (ids: string[]): string => [...ids].sort().join();
   return {
     ...(tidyText(content.label) !== initial.label && { label: content.label }),
