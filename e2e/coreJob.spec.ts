@@ -1,7 +1,7 @@
 import { alert, button, chooseFile, expect, record, sounds, test } from "./support/app";
 import { centreOf, fingersOn } from "./support/fingers";
 import { cardFile, openNewPicture } from "./support/photos";
-import { boardFiles, numbered, openWith, storedFiles } from "./support/storage";
+import { boardFiles, fillDisk, numbered, openWith, storedFiles } from "./support/storage";
 
 test("the first launch is empty and offers two ways to start", async ({ page }) => {
   await page.goto("/");
@@ -77,15 +77,10 @@ test("a full disk is named, and the draft saves once there is room", async ({ pa
   await openNewPicture(page);
   await chooseFile(page, await cardFile(3000, 2000));
   await expect(button(page, "Frame photo")).toBeVisible();
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = () => {
-      IDBObjectStore.prototype.put = put;
-      throw new DOMException("", "QuotaExceededError");
-    };
-  });
+  const makeRoom = await fillDisk(page);
   await button(page, "Save").click();
   await expect(alert(page, "out of space")).toBeVisible();
+  await makeRoom();
   await button(page, "Save").click();
   await expect(button(page, "picture")).toBeVisible();
 });

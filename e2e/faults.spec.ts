@@ -1,7 +1,7 @@
 import { alert, button, chooseFile, expect, record, sounds, test } from "./support/app";
 import { pause } from "./support/fingers";
 import { cardFile } from "./support/photos";
-import { boardFiles, openWith, storedFiles } from "./support/storage";
+import { boardFiles, fillDisk, openWith, storedFiles } from "./support/storage";
 
 const UNGATED = { gateEnabled: false };
 const SIDEWAYS = { width: 844, height: 390 };
@@ -250,11 +250,7 @@ test("a full disk refuses a new photo and take by name, and the saved ones stay"
   page,
 }) => {
   const files = await openBoard(page);
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.put = Storage.prototype.setItem = () => {
-      throw new DOMException("", "QuotaExceededError");
-    };
-  });
+  await fillDisk(page);
   await edit(page, "old");
   await chooseFile(page, await cardFile(200, 200));
   await expect(alert(page, "out of space")).toHaveCount(1);
@@ -270,13 +266,7 @@ test("a shot and a take that a full disk refused are added once there is room", 
   page,
 }) => {
   await openBoard(page);
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    window.makeRoom = () => (IDBObjectStore.prototype.put = put);
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException("", "QuotaExceededError");
-    };
-  });
+  const makeRoom = await fillDisk(page);
   await edit(page, "Add picture");
   for (const name of ["Take photo", "Shutter", "Use photo", "Record"]) {
     await button(page, name).click();
@@ -285,7 +275,7 @@ test("a shot and a take that a full disk refused are added once there is room", 
   await button(page, "Save").click();
   await expect(alert(page, "out of space")).toHaveCount(2);
 
-  await page.evaluate(() => window.makeRoom());
+  await makeRoom();
   await button(page, "Try again").last().click();
   await expect(button(page, "Play recording")).toBeVisible();
   await button(page, "Try again").click();

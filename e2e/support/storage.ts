@@ -122,3 +122,19 @@ export async function boardFiles(pictures, categories = []) {
 /** Pictures "P1", "P2"…, told apart by ear through their lengths: 1.0 s, 1.1 s… */
 export const numbered = (count) =>
   Array.from({ length: count }, (_, i) => ({ label: `P${i + 1}`, seconds: 1 + (i % 20) / 10 }));
+
+/** Makes every write fail as on a full disk, until the returned function is called. */
+export async function fillDisk(page) {
+  const makeRoom = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    const { setItem } = Storage.prototype;
+    IDBObjectStore.prototype.put = Storage.prototype.setItem = () => {
+      throw new DOMException("", "QuotaExceededError");
+    };
+    return () => {
+      IDBObjectStore.prototype.put = put;
+      Storage.prototype.setItem = setItem;
+    };
+  });
+  return () => makeRoom.evaluate((restore) => restore());
+}

@@ -134,6 +134,15 @@ describe("a saved recording", () => {
     await expectTileToSay("hello");
   });
 
+  it("stays as it was when a running take is refused and the changes are discarded", async () => {
+    const saved = storedRecords();
+    await startRecording("room noise");
+    await wait(1000);
+    for (const name of ["Save", "Not yet", "Back", "Discard"]) await press(name);
+    expect(storedRecords()).toEqual(saved);
+    await expectTileToSay("grandmother");
+  });
+
   it("can be brought back after Delete recording", async () => {
     for (const name of ["Delete recording", "Bring it back", "Save"]) await press(name);
     await expectTileToSay("grandmother");
